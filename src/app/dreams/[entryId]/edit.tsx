@@ -1,0 +1,1 @@
+export { EditDreamScreen as default } from '@/features/dreams/presentation/EditDreamScreen';

@@ -1,0 +1,1 @@
+export { DreamDetailScreen as default } from '@/features/dreams/presentation/DreamDetailScreen';

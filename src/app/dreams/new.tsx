@@ -1,0 +1,1 @@
+export { NewDreamScreen as default } from '@/features/dreams/presentation/NewDreamScreen';

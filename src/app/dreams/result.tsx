@@ -1,0 +1,1 @@
+export { DreamResultScreen as default } from '@/features/dreams/presentation/DreamResultScreen';

@@ -1,0 +1,1 @@
+export { SymbolDreamsScreen as default } from '@/features/journal/presentation/SymbolDreamsScreen';

@@ -1,0 +1,1 @@
+export { EditNightIstikharaScreen as default } from '@/features/journal/presentation/EditIstikharaScreen';

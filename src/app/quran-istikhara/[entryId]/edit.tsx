@@ -1,0 +1,1 @@
+export { EditQuranIstikharaScreen as default } from '@/features/journal/presentation/EditIstikharaScreen';

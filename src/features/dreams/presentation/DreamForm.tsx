@@ -1,0 +1,92 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useWrite } from '@/components/feedback/useWrite';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { SwitchRow } from '@/components/ListRow';
+import { Overline } from '@/components/Overline';
+import { Screen } from '@/components/screen/Screen';
+import type { DreamDraft } from '@/core/drafts';
+import type { Dream, NightIstikhara } from '@/core/entry';
+import { routes } from '@/core/routes';
+import { useServices } from '@/core/services/ServicesContext';
+import { TEXT_LIMITS } from '@/core/text/textLength';
+import { spacing } from '@/theme/layout';
+
+import { DreamDateField } from './DreamDateField';
+import { MoodPicker } from './MoodPicker';
+import { useDreamForm, type DreamFormOptions } from './useDreamForm';
+
+interface DreamFormProps extends Omit<DreamFormOptions, 'openSessionId'> {
+  title: string;
+  openSession?: NightIstikhara | null;
+}
+
+function hasChanges(draft: DreamDraft, dream: Dream): boolean {
+  return draft.text.trim() !== dream.text || draft.mood !== dream.mood || draft.entryDate !== dream.entryDate;
+}
+
+export function DreamForm({ title, openSession, ...options }: DreamFormProps): ReactElement {
+  const { draftKey, savedDream } = options;
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { drafts } = useServices();
+  const runWrite = useWrite();
+  const { form, draft, today, isValid, updateStartDate, flushDraft, finishDraft } = useDreamForm({
+    ...options,
+    openSessionId: openSession?.id,
+  });
+
+  async function showResult(): Promise<void> {
+    Keyboard.dismiss();
+    if (await runWrite(flushDraft)) router.navigate(routes.dreamResult(draftKey));
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={t('dreams.input.subtitle')}
+      footer={<Button icon="sparkles" label={t('dreams.input.interpret')} disabled={!isValid} onPress={showResult} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="text"
+        limits={TEXT_LIMITS.dream}
+        size="page"
+        label={t('dreams.input.title')}
+        isLabelHidden
+        placeholder={t('dreams.input.placeholder')}
+        hint={draft.text ? t('common.draftKept') : undefined}
+        onChangeText={updateStartDate}
+      />
+      {openSession && (
+        <Card variant="list">
+          <SwitchRow
+            icon="link-outline"
+            title={t('dreams.input.linkToSession')}
+            userText={openSession.matter}
+            isOn={draft.sessionId !== null}
+            onChange={(isLinked) => form.setValue('isLinked', isLinked)}
+          />
+        </Card>
+      )}
+      <Overline style={styles.sectionTitle}>{t('dreams.input.mood')}</Overline>
+      <MoodPicker value={draft.mood} onChange={(mood) => form.setValue('mood', mood)} />
+      <Overline style={styles.sectionTitle}>{t('dreams.input.date')}</Overline>
+      <DreamDateField value={draft.entryDate} today={today} onChange={(date) => form.setValue('chosenDate', date)} />
+      {savedDream && (
+        <DiscardGuard
+          hasChanges={hasChanges(draft, savedDream)}
+          discardChanges={() => finishDraft(() => drafts.deleteDraft(draftKey))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ sectionTitle: { marginTop: spacing.sm } });

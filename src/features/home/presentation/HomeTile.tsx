@@ -1,0 +1,57 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { artwork, type ArtworkName } from '@/theme/artwork';
+import { colors, gradients } from '@/theme/colors';
+import { radii, sizes, spacing } from '@/theme/layout';
+
+interface HomeTileProps {
+  artworkName: ArtworkName;
+  title: string;
+  hint: string;
+  route: string;
+}
+
+export function HomeTile({ artworkName, title, hint, route }: HomeTileProps): ReactElement {
+  const router = useRouter();
+  return (
+    <Touchable
+      accessibilityLabel={title}
+      accessibilityHint={hint}
+      onPress={() => router.navigate(route)}
+      style={styles.tile}
+    >
+      <View style={styles.pictureFrame}>
+        <Image aria-hidden source={artwork[artworkName]} style={styles.picture} />
+        <LinearGradient colors={gradients.fadeToPage} locations={[0.55, 0.88]} style={StyleSheet.absoluteFill} />
+      </View>
+      <View style={styles.pictureSpace} />
+      <View style={styles.labels}>
+        <Text variant="subheading">{title}</Text>
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    borderRadius: radii.card,
+    borderWidth: sizes.border,
+    borderColor: colors.borderGold,
+    backgroundColor: colors.page,
+    overflow: 'hidden',
+  },
+  pictureFrame: { position: 'absolute', width: '100%', aspectRatio: 1 },
+  picture: { width: '100%', height: '100%' },
+  // The labels start over the faded part of the picture and grow downwards.
+  pictureSpace: { width: '100%', aspectRatio: 1.42 },
+  labels: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

@@ -1,0 +1,3 @@
+import { defineCatalogue } from '../defineCatalogue';
+
+export const about = defineCatalogue({ en: {}, tr: {}, az: {}, ar: {} });

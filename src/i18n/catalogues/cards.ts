@@ -1,0 +1,3 @@
+import { defineCatalogue } from '../defineCatalogue';
+
+export const cards = defineCatalogue({ en: {}, tr: {}, az: {}, ar: {} });
