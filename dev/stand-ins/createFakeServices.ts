@@ -2,16 +2,20 @@ import { createRepositories } from '@/adapters/sqlite/createRepositories';
 import type { SqlDatabase } from '@/adapters/sqlite/SqlDatabase';
 import type { Services } from '@/core/services/ServicesContext';
 
+import { FakeCardSharer } from './FakeCardSharer';
 import { FakeClock } from './FakeClock';
 import { fakeDateTimePicker } from './fakeDateTimePicker';
 import { FakeLayoutDirection } from './FakeLayoutDirection';
 import { FakeRandomSource } from './FakeRandomSource';
+import { FakeReminderScheduler } from './FakeReminderScheduler';
 import { FaultInjector } from './FaultInjector';
 
 export interface FakeServices extends Services {
   clock: FakeClock;
   random: FakeRandomSource;
   layoutDirection: FakeLayoutDirection;
+  reminders: FakeReminderScheduler;
+  cardSharer: FakeCardSharer;
   faults: FaultInjector;
 }
 
@@ -28,6 +32,9 @@ export function createFakeServices(openDatabase: () => Promise<SqlDatabase>): Fa
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },
     layoutDirection: new FakeLayoutDirection(),
     dateTimePicker: fakeDateTimePicker,
+    reminders: new FakeReminderScheduler(),
+    cardSharer: new FakeCardSharer(),
+    openSystemSettings: () => Promise.resolve(),
     deviceLanguageCode: 'en',
   };
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { ToastProvider } from '@/components/feedback/Toast';
 import { StartupGate } from '@/components/root/StartupGate';
@@ -21,9 +20,8 @@ const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, backgroun
 void preventAutoHideAsync();
 
 function Navigator(): ReactElement {
-  const isMotionReduced = useReducedMotion();
   useInterpreterWarmUp();
-  return <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }} />;
+  return <Stack screenOptions={{ headerShown: false }} />;
 }
 
 export default function RootLayout(): ReactElement {

@@ -34,7 +34,12 @@ export function joinLabels(labels: string[], locale: Locale): string {
 }
 
 export function formatDateWithHijri(date: LocalDate, style: DateStyle, locale: Locale): string {
-  return joinLabels([formatDate(date, style, locale), formatHijriDate(date, locale)], locale);
+  // No-break spaces make a narrow line wrap between the two dates, not inside one.
+  const labels = [formatDate(date, style, locale), formatHijriDate(date, locale)];
+  return joinLabels(
+    labels.map((label) => label.replaceAll(' ', '\u00A0')),
+    locale,
+  );
 }
 
 /** Names the Hijri months that the Gregorian month of `date` overlaps, such as "Rajab – Sha‘ban 1448". */

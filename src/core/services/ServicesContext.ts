@@ -1,6 +1,8 @@
 import { createContext, useContext } from 'react';
 
+import type { CardSharer } from './CardSharer';
 import type { Clock, DateTimePickerService, Haptics, LayoutDirectionService, RandomSource } from './deviceServices';
+import type { ReminderScheduler } from './ReminderScheduler';
 import type { Repositories } from './repositories';
 
 /** Everything that touches the device. An entry point supplies the implementations. */
@@ -10,6 +12,9 @@ export interface Services extends Repositories {
   haptics: Haptics;
   layoutDirection: LayoutDirectionService;
   dateTimePicker: DateTimePickerService;
+  reminders: ReminderScheduler;
+  cardSharer: CardSharer;
+  openSystemSettings(): Promise<void>;
   deviceLanguageCode: string | null;
 }
 
