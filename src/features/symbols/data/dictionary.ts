@@ -1,5 +1,6 @@
 import type { Locale } from '@/core/locale';
 
+import type { Cue } from '../domain/cue';
 import type { DreamSymbol } from '../domain/dreamSymbol';
 import { loadSymbolFiles } from './symbolFiles';
 
@@ -7,15 +8,27 @@ import { loadSymbolFiles } from './symbolFiles';
 export const DICTIONARY_VERSION = 1;
 
 let symbols: DreamSymbol[] | undefined;
+let symbolsById: Map<string, DreamSymbol> | undefined;
+let cues: Cue[] | undefined;
 
 export function getSymbols(): DreamSymbol[] {
   return (symbols ??= loadSymbolFiles().flat());
 }
 
 export function findSymbol(id: string): DreamSymbol | undefined {
-  return getSymbols().find((symbol) => symbol.id === id);
+  symbolsById ??= new Map(getSymbols().map((symbol) => [symbol.id, symbol]));
+  return symbolsById.get(id);
 }
 
-export function getCueName(cueId: string, _locale: Locale): string {
-  return cueId;
+export function getCues(): Cue[] {
+  return (cues ??= [
+    ...require('@assets/data/cues/actions.json'),
+    ...require('@assets/data/cues/events.json'),
+    ...require('@assets/data/cues/states.json'),
+  ]);
+}
+
+/** Returns `cueId` itself for a cue that a later dictionary no longer has. */
+export function getCueName(cueId: string, locale: Locale): string {
+  return getCues().find((cue) => cue.id === cueId)?.name[locale] ?? cueId;
 }

@@ -1,26 +1,26 @@
-import type { Interpretation, Span } from '@/core/interpretation';
+import type { Interpretation } from '@/core/interpretation';
 import type { Locale } from '@/core/locale';
 
-import { DICTIONARY_VERSION, getSymbols } from './dictionary';
+import { createSummary } from '../domain/createSummary';
+import { matchSymbols } from '../domain/matching/matchSymbols';
+import { DICTIONARY_VERSION, findSymbol } from './dictionary';
+import { getLexicon } from './lexicons';
 
-export function prepareInterpreter(_locale: Locale): void {
-  getSymbols();
+/** Loads the dictionary and builds the index of `locale`, so that the first interpretation does not wait for them. */
+export function prepareInterpreter(locale: Locale): void {
+  getLexicon(locale);
 }
 
+/** Matches `text` against the keywords of `keywordLocale`, and writes the summary in `locale`. */
 export function interpretDream(text: string, locale: Locale, keywordLocale: Locale = locale): Interpretation {
-  const words = [...text.matchAll(/\p{L}+/gu)];
-  const found = getSymbols()
-    .map((symbol) => ({
-      symbol,
-      spans: words
-        .filter(([word]) => symbol.keywords[keywordLocale].includes(word.toLowerCase()))
-        .map((word): Span => [word.index, word.index + word[0].length]),
-    }))
-    .filter(({ spans }) => spans.length > 0)
-    .slice(0, 8);
+  const matches = matchSymbols(text, getLexicon(keywordLocale));
+  const topics = matches.flatMap(({ symbolId, cueIds }) => {
+    const symbol = findSymbol(symbolId);
+    return symbol ? [{ symbol, cueId: cueIds[0] }] : [];
+  });
   return {
-    matches: found.map(({ symbol, spans }) => ({ symbolId: symbol.id, spans, cueIds: [], cueSpans: [] })),
-    summary: found.map(({ symbol }) => symbol.summaryText[locale]).join(', '),
+    matches,
+    summary: createSummary(topics, locale),
     locale,
     keywordLocale,
     dictionaryVersion: DICTIONARY_VERSION,

@@ -1,0 +1,158 @@
+import type { Analyzer, FunctionWordMatch, Morphology } from '../../matching/grammar';
+import { type LanguageRules, parseIrregularForms } from '../../matching/languageRules';
+import { appendValue } from '../../matching/multimap';
+import type { Lemma, Reading, Word } from '../../matching/token';
+import { cleanWord } from '../../matching/tokenize';
+import {
+  type AffixTable,
+  createNounPrefixes,
+  createNounSuffixes,
+  createVerbPrefixes,
+  createVerbSuffixes,
+  type NounPrefix,
+  type NounStemKind,
+  type NounSuffix,
+  type VerbPrefix,
+  type VerbStemKind,
+  type VerbSuffix,
+} from './affixes';
+import { listNounStems, listVerbStems, type Stem } from './stems';
+
+const NORMALIZED_PATTERN = /^[\u0621-\u063a\u0641-\u064a/]*$/;
+const HARAKAT_AND_TATWEEL_PATTERN = /[\p{M}\u0640]/gu;
+const HAMZA_LETTERS = 'أإآ';
+const MAX_AFFIX_LENGTH = 5;
+const SPELLING_COST = 0.1;
+/** Makes a noun the default when a word is also a verb. */
+const VERB_COST = 0.25;
+
+function normalizeWord(word: string): string {
+  return NORMALIZED_PATTERN.test(word) ? word : cleanWord(word).replace(HARAKAT_AND_TATWEEL_PATTERN, '').toLowerCase();
+}
+
+/** Whether the two spellings of one folded word have different hamza letters at one position: إمام and أمام. */
+function hasHamzaConflict(left: string, right: string): boolean {
+  for (let index = 0; index < left.length && index < right.length; index += 1) {
+    const letter = left.charAt(index);
+    const otherLetter = right.charAt(index);
+    if (letter !== otherLetter && HAMZA_LETTERS.includes(letter) && HAMZA_LETTERS.includes(otherLetter)) return true;
+  }
+  return false;
+}
+
+function matchFunctionWord({ text, folded }: Word, spellings: Map<string, string[]>): FunctionWordMatch | undefined {
+  const candidates = spellings.get(folded);
+  if (candidates) {
+    // A typed ة shows that the word does not end in the pronoun ه.
+    const hasConflict = (spelling: string): boolean =>
+      hasHamzaConflict(text, spelling) || (text.endsWith('ة') && !spelling.endsWith('ة'));
+    return { folded, isExact: !candidates.every(hasConflict) };
+  }
+  const hasConjunction = folded.startsWith('و') || folded.startsWith('ف');
+  return hasConjunction && spellings.has(folded.slice(1)) ? { folded: folded.slice(1), isExact: false } : undefined;
+}
+
+/** A division of a word into a prefix, a stem and a suffix that the tables all know. */
+interface Segmentation<Prefix, Kind, Suffix> {
+  prefix: Prefix;
+  stem: Stem<Kind>;
+  suffix: Suffix;
+  prefixLength: number;
+  suffixLength: number;
+}
+
+function segmentWord<Prefix, Kind, Suffix extends { stemKinds: Kind[] }>(
+  folded: string,
+  prefixes: AffixTable<Prefix>,
+  stems: Map<string, Stem<Kind>[]>,
+  suffixes: AffixTable<Suffix>,
+): Segmentation<Prefix, Kind, Suffix>[] {
+  const segmentations: Segmentation<Prefix, Kind, Suffix>[] = [];
+  const maxAffixLength = Math.min(MAX_AFFIX_LENGTH, folded.length - 1);
+  for (let prefixLength = 0; prefixLength <= maxAffixLength; prefixLength += 1) {
+    const wordPrefixes = prefixes.get(folded.slice(0, prefixLength));
+    if (!wordPrefixes) continue;
+    for (let end = folded.length; end > prefixLength && folded.length - end <= MAX_AFFIX_LENGTH; end -= 1) {
+      const wordStems = stems.get(folded.slice(prefixLength, end));
+      const wordSuffixes = wordStems && suffixes.get(folded.slice(end));
+      if (!wordStems || !wordSuffixes) continue;
+      const suffixLength = folded.length - end;
+      for (const stem of wordStems) {
+        for (const suffix of wordSuffixes) {
+          if (!suffix.stemKinds.includes(stem.kind)) continue;
+          for (const prefix of wordPrefixes) segmentations.push({ prefix, stem, suffix, prefixLength, suffixLength });
+        }
+      }
+    }
+  }
+  return segmentations;
+}
+
+function readNoun(text: string, segmentation: Segmentation<NounPrefix, NounStemKind, NounSuffix>): Reading | undefined {
+  const { prefix, stem, suffix, prefixLength, suffixLength } = segmentation;
+  const { lemma } = stem;
+  if ((prefix.hasArticle && !suffix.allowsArticle) || stem.folded.length < suffix.minStemLength) return undefined;
+  // A lemma in ة takes a suffix only on its other stems, and a typed ة is never the pronoun ه.
+  const isFeminine = lemma.text.endsWith('ة');
+  if (isFeminine && stem.kind === 'free' && suffixLength > 0) return undefined;
+  if (text.endsWith('ة') && suffixLength > 0 && !suffix.inflection.isDerived && stem.kind !== 'bound') return undefined;
+
+  const typedStem = text.slice(prefixLength, text.length - suffixLength);
+  if (stem.folded.length <= 4 && hasHamzaConflict(typedStem, lemma.text)) return undefined;
+  const cost = prefix.cost + suffixLength + (typedStem === lemma.text ? 0 : SPELLING_COST);
+  return { lemma, cost, ...prefix.inflection, ...suffix.inflection };
+}
+
+function readVerb(text: string, segmentation: Segmentation<VerbPrefix, VerbStemKind, VerbSuffix>): Reading | undefined {
+  const { prefix, stem, suffix, prefixLength, suffixLength } = segmentation;
+  const isPresent = stem.kind === 'present' || stem.kind === 'presentWithoutWeakLetter';
+  if (isPresent !== (prefix.tense === 'present') || text.endsWith('ة')) return undefined;
+  if (prefix.isAmbiguous && stem.folded.length < 3) return undefined;
+  const affixCost = prefixLength - (prefix.inflection.hasConjunction && text.startsWith('و') ? 0.55 : 0) + suffixLength;
+  const cost = VERB_COST + affixCost + (prefix.isAmbiguous ? SPELLING_COST : 0);
+  const reading = { lemma: stem.lemma, cost, ...prefix.inflection, ...suffix.inflection };
+  // The first person of a verb that starts with hamza is spelled like its past tense, but with madda: آكل.
+  return text.charAt(prefixLength) === 'آ' ? { ...reading, person: 'first' } : reading;
+}
+
+function createAnalyzer(lemmas: Lemma[], rules: LanguageRules): Analyzer {
+  const irregularStems = parseIrregularForms(rules.irregularNouns);
+  const nounStems = new Map<string, Stem<NounStemKind>[]>();
+  const verbStems = new Map<string, Stem<VerbStemKind>[]>();
+  for (const lemma of lemmas) {
+    if (lemma.isVerb) listVerbStems(lemma).forEach((stem) => appendValue(verbStems, stem.folded, stem));
+    else
+      listNounStems(lemma, irregularStems.get(lemma.text)).forEach((stem) => appendValue(nounStems, stem.folded, stem));
+  }
+  const [nounPrefixes, nounSuffixes] = [createNounPrefixes(), createNounSuffixes()];
+  const [verbPrefixes, verbSuffixes] = [createVerbPrefixes(), createVerbSuffixes()];
+
+  return ({ text, folded }) => {
+    const readings: Reading[] = [];
+    for (const segmentation of segmentWord(folded, nounPrefixes, nounStems, nounSuffixes)) {
+      const reading = readNoun(text, segmentation);
+      if (reading) readings.push(reading);
+    }
+    for (const segmentation of segmentWord(folded, verbPrefixes, verbStems, verbSuffixes)) {
+      const reading = readVerb(text, segmentation);
+      if (reading) readings.push(reading);
+    }
+    return readings;
+  };
+}
+
+/** Inside a phrase the article is optional: "فستان الزفاف" also matches "فستان زفاف". */
+function listLemmaTexts(words: string[]): string[][] {
+  return words.map((word) => {
+    const hasArticle = word.startsWith('ال') && word.length > 3 && word !== 'الله' && !word.includes('/');
+    return hasArticle && words.length > 1 ? [word.slice(2)] : [word];
+  });
+}
+
+export const arabicMorphology: Morphology = {
+  normalizeWord,
+  listLemmaTexts,
+  isVerbLemma: (word) => word.includes('/'),
+  createAnalyzer,
+  matchFunctionWord,
+};

@@ -1,0 +1,130 @@
+import type { Analyzer, FunctionWordMatch, Morphology } from '../../matching/grammar';
+import { expandWordList, type LanguageRules, parseIrregularForms } from '../../matching/languageRules';
+import { appendValue } from '../../matching/multimap';
+import type { Inflection, Lemma, Reading, Word } from '../../matching/token';
+import { cleanWord, foldWord } from '../../matching/tokenize';
+import { listNounStems, listVerbStems, removePossessiveSuffix, type Stem } from './stems';
+import type { TurkicLocale } from './suffixes';
+import { createSuffixParser, getPhonology, isVowel } from './suffixParser';
+
+const SPECIAL_LETTERS = 'çğıöşüə';
+/** Capital I is kept, because it is ı on a Turkish keyboard and i on an English one. */
+const NORMALIZED_PATTERN = /^[a-zçğıöşüə]*$/;
+const CAPITAL_PATTERN = /[^I]+/g;
+const CIRCUMFLEX_PATTERN = /[âîûä']/g;
+const PLAIN_LETTERS: Record<string, string> = { â: 'a', î: 'i', û: 'u', ä: 'ə', "'": '' };
+const DIGRAPH_PATTERN = /[scg]h|w/g;
+const DIGRAPH_LETTERS: Record<string, string> = { sh: 'ş', ch: 'ç', gh: 'ğ', w: 'ş' };
+const INFINITIVE_PATTERN = /..m[aeə][kq]$/;
+/** Nouns that end like an infinitive. In a list of context words they are read as nouns. */
+const INFINITIVE_LIKE_NOUNS = new Set(['ekmek', 'parmak', 'barmaq', 'ırmak', 'kaymak', 'qaymaq', 'çakmak', 'yamaq']);
+
+/** A stem up to this length has too many near neighbors to match when the text shows that its letter was available. */
+const MAX_STRICT_STEM_LENGTH = 4;
+const OMITTED_LETTER_COST = 0.1;
+/** "Attım" is the verb "I threw" rather than the noun predicate "I was a horse". */
+const COPULA_COST = 1.5;
+const PASSIVE_COST = 0.5;
+const VERB_COST = 0.25;
+
+function normalizeWord(word: string, locale: TurkicLocale): string {
+  const text = NORMALIZED_PATTERN.test(word)
+    ? word
+    : cleanWord(word)
+        .replace(/İ/g, 'i')
+        .replace(CAPITAL_PATTERN, (letters) => letters.toLowerCase())
+        .replace(CIRCUMFLEX_PATTERN, (letter) => PLAIN_LETTERS[letter] ?? letter);
+  return locale === 'az' ? text.replace(DIGRAPH_PATTERN, (digraph) => DIGRAPH_LETTERS[digraph] ?? digraph) : text;
+}
+
+/** Omits ı, which a text in capitals cannot show. */
+function findTypedLetters(text: string): string {
+  const lowerCaseText = text.normalize('NFC').toLowerCase();
+  return [...SPECIAL_LETTERS].filter((letter) => letter !== 'ı' && lowerCaseText.includes(letter)).join('');
+}
+
+/**
+ * Returns how many special letters of `spelling` the start of `typed` omits, or undefined when the two conflict: `typed`
+ * has a special letter that `spelling` lacks, or omits one of `requiredLetters`. Their folded forms must be equal.
+ */
+function countOmittedLetters(typed: string, spelling: string, requiredLetters: string): number | undefined {
+  if (typed.startsWith(spelling)) return 0;
+  let count = 0;
+  for (let index = 0; index < spelling.length; index += 1) {
+    const typedLetter = typed.charAt(index);
+    const letter = spelling.charAt(index);
+    if (typedLetter === letter || (typedLetter === 'I' && letter === 'ı')) continue;
+    if (SPECIAL_LETTERS.includes(typedLetter) || requiredLetters.includes(letter)) return undefined;
+    count += 1;
+  }
+  return count;
+}
+
+function matchFunctionWord({ text, folded }: Word, spellings: Map<string, string[]>): FunctionWordMatch | undefined {
+  const counts = spellings.get(folded)?.map((spelling) => countOmittedLetters(text, spelling, ''));
+  return counts?.some((count) => count !== undefined) ? { folded, isExact: counts.includes(0) } : undefined;
+}
+
+function getInflectionCost({ lemma }: Stem, { hasCopula, isPassive, case: grammaticalCase }: Inflection): number {
+  if (lemma.isVerb) return VERB_COST + (isPassive ? PASSIVE_COST : 0);
+  return hasCopula && !grammaticalCase ? COPULA_COST : 0;
+}
+
+function createAnalyzer(lemmas: Lemma[], rules: LanguageRules, locale: TurkicLocale): Analyzer {
+  const irregularStems = parseIrregularForms(rules.irregularNouns);
+  const frontHarmonyNouns = new Set(expandWordList(rules.frontHarmonyNouns, rules));
+  const parseSuffixes = createSuffixParser(locale);
+  const stemsByFoldedText = new Map<string, Stem[]>();
+  for (const lemma of lemmas) {
+    const stems = lemma.isVerb
+      ? listVerbStems(lemma, locale)
+      : listNounStems(lemma, locale, irregularStems.get(lemma.text));
+    for (const stem of stems) appendValue(stemsByFoldedText, foldWord(stem.text), stem);
+  }
+
+  const readStem = ({ text, folded }: Word, stem: Stem, typedLetters: string): Reading[] => {
+    const { lemma, state } = stem;
+    const { length } = stem.text;
+    if (stem.precedesVowel && !isVowel(folded[length])) return [];
+    const omittedCount = countOmittedLetters(text, stem.text, length <= MAX_STRICT_STEM_LENGTH ? typedLetters : '');
+    if (omittedCount === undefined) return [];
+
+    const phonology = getPhonology(stem.text);
+    if (frontHarmonyNouns.has(lemma.text)) phonology.isFront = true;
+    // The infinitive suffix counts as part of the stem, so that a whole infinitive costs as much as a bare noun.
+    const suffixLength = text === lemma.text ? 0 : folded.length - length;
+    const cost = suffixLength + omittedCount * OMITTED_LETTER_COST;
+    return parseSuffixes(folded, length, state, phonology).map((inflection) =>
+      Object.assign(inflection, { lemma, cost: cost + getInflectionCost(stem, inflection) }),
+    );
+  };
+
+  return (word, typedLetters) => {
+    const readings: Reading[] = [];
+    for (let length = word.folded.length; length > 0; length -= 1) {
+      const stems = stemsByFoldedText.get(word.folded.slice(0, length));
+      if (stems) for (const stem of stems) readings.push(...readStem(word, stem, typedLetters));
+    }
+    return readings;
+  };
+}
+
+/** The head of a compound also matches without its possessive suffix: "köpek balıkları", "doğum günüm". */
+function listLemmaTexts(words: string[], isVerb: boolean, locale: TurkicLocale): string[][] {
+  return words.map((word, index) => {
+    const isHead = index === words.length - (isVerb ? 2 : 1);
+    const bareHead = isHead && words.length > 1 ? removePossessiveSuffix(word, locale) : undefined;
+    return bareHead ? [word, bareHead] : [word];
+  });
+}
+
+export function createTurkicMorphology(locale: TurkicLocale): Morphology {
+  return {
+    normalizeWord: (word) => normalizeWord(word, locale),
+    findTypedLetters,
+    listLemmaTexts: (words, isVerb) => listLemmaTexts(words, isVerb, locale),
+    isVerbLemma: (word) => INFINITIVE_PATTERN.test(word) && !INFINITIVE_LIKE_NOUNS.has(word),
+    createAnalyzer: (lemmas, rules) => createAnalyzer(lemmas, rules, locale),
+    matchFunctionWord,
+  };
+}

@@ -1,0 +1,61 @@
+import type { Lemma } from '../../matching/token';
+import type { SuffixState, TurkicLocale } from './suffixes';
+import { isVowel } from './suffixParser';
+
+/** A form in which a lemma can start a word. */
+export interface Stem {
+  lemma: Lemma;
+  text: string;
+  state: SuffixState;
+  /** The stem is an alternation that occurs only before a vowel: köpeğ-, burn-. */
+  precedesVowel: boolean;
+}
+
+const SOFTENED_CONSONANTS: Record<TurkicLocale, Record<string, string>> = {
+  tr: { k: 'ğ', p: 'b', ç: 'c', t: 'd' },
+  az: { k: 'y', q: 'ğ' },
+};
+const POLYSYLLABIC_PATTERN = /[aeəıioöuü][^aeəıioöuü]*[aeəıioöuü]/;
+/** A compound that ends in a possessive suffix takes its cases with n: gökkuşağını, kazasında. */
+const POSSESSED_COMPOUND_PATTERN = /.{3}[ıiuü]$/;
+const INFINITIVE_SUFFIX_LENGTH = 3;
+
+export function listNounStems(lemma: Lemma, locale: TurkicLocale, irregularStems: string[] | undefined): Stem[] {
+  const { text } = lemma;
+  const stems: Stem[] = [{ lemma, text, state: 'noun', precedesVowel: false }];
+  const softened = SOFTENED_CONSONANTS[locale][text.charAt(text.length - 1)];
+  if (irregularStems) {
+    stems.push(...irregularStems.map((stem): Stem => ({ lemma, text: stem, state: 'noun', precedesVowel: true })));
+  } else if (softened && POLYSYLLABIC_PATTERN.test(text)) {
+    const consonant = text.endsWith('nk') ? 'g' : softened;
+    stems.push({ lemma, text: text.slice(0, -1) + consonant, state: 'noun', precedesVowel: true });
+  } else if (POSSESSED_COMPOUND_PATTERN.test(text)) {
+    stems.push({ lemma, text, state: 'possessedByThirdPerson', precedesVowel: false });
+  }
+  return stems;
+}
+
+export function listVerbStems(lemma: Lemma, locale: TurkicLocale): Stem[] {
+  const text = lemma.text.slice(0, -INFINITIVE_SUFFIX_LENGTH);
+  const stems: Stem[] = [{ lemma, text, state: 'verb', precedesVowel: false }];
+  const isSoftened =
+    /(?:et|^git|^tat)$/.test(text) || (locale === 'az' && text.endsWith('t') && POLYSYLLABIC_PATTERN.test(text));
+  if (isSoftened) stems.push({ lemma, text: `${text.slice(0, -1)}d`, state: 'verb', precedesVowel: true });
+  if (text === 'ye' || text === 'de') {
+    stems.push({ lemma, text: `${text.charAt(0)}iy`, state: 'voicedVerb', precedesVowel: true });
+    if (locale === 'tr')
+      stems.push({ lemma, text: text.charAt(0), state: 'verbWithoutFinalVowel', precedesVowel: true });
+  } else if (locale === 'tr' && isVowel(text[text.length - 1])) {
+    stems.push({ lemma, text: text.slice(0, -1), state: 'verbWithoutFinalVowel', precedesVowel: true });
+  }
+  return stems;
+}
+
+/** Returns the head of a compound without its possessive suffix: "kazası" gives "kaza", and "balığı" gives "balık". */
+export function removePossessiveSuffix(word: string, locale: TurkicLocale): string | undefined {
+  if (/[aeəıioöuü][sy][ıiuü]$/.test(word) && (word.at(-2) === 's' || word === 'suyu')) return word.slice(0, -2);
+  if (!/.[^aeəıioöuü][ıiuü]$/.test(word)) return undefined;
+  const stem = word.slice(0, -1);
+  const hardened = Object.entries(SOFTENED_CONSONANTS[locale]).find(([, softened]) => stem.endsWith(softened))?.[0];
+  return hardened && POLYSYLLABIC_PATTERN.test(stem) ? stem.slice(0, -1) + hardened : stem;
+}

@@ -1,0 +1,117 @@
+import type { GrammaticalCase } from '../../cue';
+import type { PrepositionCases, Syntax, VerbArguments } from '../../matching/grammar';
+import { getAdjacentToken, getClauseRange, MAX_TOKEN_DISTANCE, skipTokens } from '../../matching/neighbors';
+import { acceptsObjectCase, findAntecedent, isNounPrefix, listNounMentions } from '../../matching/nounPhrases';
+import type { CueMatch, Keyword, Mention, ParsedText, Reading, Token } from '../../matching/token';
+
+/** Returns the cases that `mention` can have: "yılanı" is an accusative or a possessed nominative. */
+function listCases({ tokens }: ParsedText, mention: Mention, prepositions: PrepositionCases): GrammaticalCase[] {
+  const postposition = getAdjacentToken(tokens, mention.last, 1);
+  const postpositionCases = prepositions.get(postposition?.folded ?? '');
+  if (postpositionCases) return postpositionCases;
+  const readings = tokens[mention.last]?.readings.filter(({ lemma }) => lemma === mention.reading.lemma) ?? [];
+  return readings.map((reading) => reading.case ?? 'nominative');
+}
+
+/** A converb has no person, and takes that of the next finite verb: "yılanı öldürüp kaçtım". */
+function findPerson(tokens: Token[], verb: CueMatch): Reading['person'] {
+  if (verb.reading.person) return verb.reading.person;
+  for (let index = verb.last + 1; index <= verb.last + MAX_TOKEN_DISTANCE; index += 1) {
+    const token = tokens[index];
+    if (!token || token.boundary === 'sentence') break;
+    // The person of "gördüm" is that of the dream frame, and says nothing about who acts in the dream.
+    if (token.classes.has('sightVerbs')) break;
+    if (token.bestReading?.lemma.isVerb && token.bestReading.person) return token.bestReading.person;
+  }
+  return undefined;
+}
+
+/** Returns the noun that a participle modifies: "uçan kuş", "kırılmış bir ayna", "öldürdüğüm yılan". */
+function findModifiedNoun({ tokens, nounMentions }: ParsedText, { reading, last }: CueMatch): Mention | undefined {
+  const isAttributive = reading.verbForm === 'participle' || (reading.verbForm && reading.person && !reading.case);
+  if (!isAttributive) return undefined;
+  return nounMentions[skipTokens(tokens, last, 1, (token, index) => !nounMentions[index] && isNounPrefix(token))];
+}
+
+/** Whether every word of the clause before `verb` is known, so that a missing argument is omitted, not unrecognized. */
+function isClauseKnown({ tokens, nounMentions }: ParsedText, first: number, verb: CueMatch): boolean {
+  return tokens.slice(first, verb.first).every((token, offset) => {
+    return token.isFunctionWord || nounMentions[first + offset] || token.isModifier || token.bestReading?.case;
+  });
+}
+
+function findArguments(text: ParsedText, verb: CueMatch, prepositions: PrepositionCases): VerbArguments {
+  const { cue, reading } = verb;
+  const { first } = getClauseRange(text.tokens, verb.first);
+  const nouns = listNounMentions(text, { first, last: verb.first - 1 }).map((mention) => ({
+    mention,
+    cases: listCases(text, mention, prepositions),
+  }));
+  const modifiedNoun = findModifiedNoun(text, verb);
+  const person = findPerson(text.tokens, verb);
+
+  // The subject of a nominalized verb is in the genitive: "dişlerimin döküldüğünü gördüm".
+  const subjectCase = reading.verbForm === 'nominalized' && reading.person ? 'genitive' : 'nominative';
+  const subjectCandidates = nouns.filter(({ cases }) => cases.includes(subjectCase) || cases.includes('nominative'));
+  const hasOwnSubject = reading.person !== 'first' && (person !== 'first' || cue.role !== 'object');
+  const explicitSubject = (
+    subjectCandidates.find(({ cases }) => !cases.includes('accusative')) ??
+    (cue.role === 'object' ? undefined : subjectCandidates[0])
+  )?.mention;
+  const isModifiedNounSubject = modifiedNoun && reading.verbForm !== 'nominalized';
+  const subject = isModifiedNounSubject ? modifiedNoun : hasOwnSubject ? explicitSubject : undefined;
+
+  // An indefinite object has no case suffix, and stands directly before its verb.
+  const objects = nouns
+    .filter(({ mention, cases }) => {
+      const isBareObject = cases.includes('nominative') && isBeforeVerb(text, mention, verb);
+      const isSubject = mention === subject && !(isBareObject && cue.converseCueId) && !cases.includes('accusative');
+      return !isSubject && acceptsObjectCase(cue, isBareObject ? [...cases, 'accusative'] : cases);
+    })
+    .map(({ mention }) => mention);
+  if (modifiedNoun && !isModifiedNounSubject) objects.push(modifiedNoun);
+
+  const isAgentDreamer = !isModifiedNounSubject && (person === 'first' || (!person && !subject));
+  const findOmitted = (): Mention[] =>
+    isClauseKnown(text, first, verb) ? findAntecedent(text, verb.first, cue, prepositions) : [];
+  const subjects =
+    subject && !(cue.converseCueId && objects.includes(subject)) ? [subject] : isAgentDreamer ? [] : findOmitted();
+  if (reading.isPassive) return { isAgentDreamer: false, agents: [], objects: subjects };
+  const isObjectOmitted =
+    isAgentDreamer && objects.length === 0 && !nouns.some(({ cases }) => cases.includes('accusative'));
+  return { isAgentDreamer, agents: subjects, objects: isObjectOmitted ? findOmitted() : objects };
+}
+
+/** Whether only particles and coordinated nouns separate `mention` from `verb`: "ekmek ve bal yedim". */
+function isBeforeVerb({ tokens, nounMentions }: ParsedText, mention: Mention, verb: CueMatch): boolean {
+  const index = skipTokens(tokens, mention.last, 1, ({ classes }, tokenIndex) => {
+    const isConjunct = nounMentions[tokenIndex] && tokens[tokenIndex - 1]?.classes.has('coordinators');
+    return (
+      tokenIndex < verb.first && Boolean(isConjunct || classes.has('coordinators') || classes.has('phraseFillers'))
+    );
+  });
+  return index === verb.first;
+}
+
+/** Only the last word of a compound is inflected. The noun of a verb phrase may be inflected too: "namazımı kıldım". */
+function fitsPhrase(reading: Reading, position: number, { pattern, isVerb }: Keyword): boolean {
+  if (reading.cost < 1 || position === pattern.length - 1) return true;
+  return isVerb && !reading.hasCopula && (!reading.case || reading.case === 'accusative');
+}
+
+/** A clause ends with its predicate. A participle, or an infinitive that another verb governs, does not end one. */
+function startsClause(token: Token, previous: Token): boolean {
+  if (token.classes.has('conjunctions') || previous.classes.has('auxiliaries'))
+    return !token.classes.has('auxiliaries');
+  const reading = previous.bestReading;
+  if (!reading) return previous.classes.has('negators') && !token.classes.has('auxiliaries');
+  return Boolean(reading.hasCopula) || (reading.lemma.isVerb && !reading.verbForm);
+}
+
+export const turkicSyntax: Syntax = {
+  isHeadFinal: true,
+  adjectivePosition: 'beforeNoun',
+  fitsPhrase,
+  startsClause,
+  findArguments,
+};

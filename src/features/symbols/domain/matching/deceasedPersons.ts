@@ -1,0 +1,63 @@
+import type { DreamSymbol } from '../dreamSymbol';
+import type { KeywordCandidates } from './findKeywords';
+import type { Lexicon } from './lexicon';
+import { getAdjacentToken, type Step } from './neighbors';
+import type { Mention, Token } from './token';
+
+/** A person of a lower weight ("a dead man") adds nothing to the dead person. */
+const MIN_RELATIVE_WEIGHT = 3;
+
+function isPerson(symbol: DreamSymbol | undefined, deadPerson: DreamSymbol): symbol is DreamSymbol {
+  return symbol?.category === 'people' && symbol !== deadPerson;
+}
+
+/** Returns the relative inside a keyword of the dead person: "father" in "late father". */
+function findEnclosedRelative(mention: Mention, candidates: KeywordCandidates): Mention[] {
+  if (mention.first === mention.last) return [];
+  for (const match of candidates.words.slice(mention.first, mention.last + 1).flat()) {
+    const { symbol } = match.keyword;
+    if (isPerson(symbol, mention.symbol) && symbol.weight >= MIN_RELATIVE_WEIGHT) return [{ ...match, symbol }];
+  }
+  return [];
+}
+
+/** Returns the index of the word next to `mention` that says that it has died. */
+function findMarkerIndex(tokens: Token[], mention: Mention, steps: Step[]): number | undefined {
+  for (const step of steps) {
+    const edge = step === 1 ? mention.last : mention.first;
+    if (getAdjacentToken(tokens, edge, step)?.classes.has('deceasedMarkers')) return edge + step;
+  }
+  return undefined;
+}
+
+/**
+ * Makes "my late father" two overlapping mentions, the dead person and the father, and removes the dead person from
+ * "a dead fish". Returns the mentions in text order.
+ */
+export function resolveDeceasedPersons(
+  tokens: Token[],
+  mentions: Mention[],
+  candidates: KeywordCandidates,
+  { deadPersonSymbol, grammar }: Lexicon,
+): Mention[] {
+  if (!deadPersonSymbol) return mentions;
+  const steps: Step[] = grammar.adjectivePosition === 'beforeNoun' ? [-1] : [1, -1];
+  const markerIndexes = new Set<number>();
+  const additions = mentions.flatMap((mention): Mention[] => {
+    const { symbol, keyword } = mention;
+    if (symbol === deadPersonSymbol) return findEnclosedRelative(mention, candidates);
+    if (keyword.isVerb || (symbol.category !== 'people' && symbol.category !== 'animals')) return [];
+    const markerIndex = findMarkerIndex(tokens, mention, steps);
+    if (markerIndex === undefined) return [];
+    markerIndexes.add(markerIndex);
+    if (symbol.category === 'animals') return [];
+    const range = { first: Math.min(mention.first, markerIndex), last: Math.max(mention.last, markerIndex) };
+    return [{ ...mention, ...range, symbol: deadPersonSymbol }];
+  });
+  if (additions.length === 0 && markerIndexes.size === 0) return mentions;
+
+  const isMarker = ({ first, last }: Mention): boolean => first === last && markerIndexes.has(first);
+  return [...mentions.filter((mention) => !isMarker(mention)), ...additions].sort(
+    (left, right) => left.first - right.first || right.last - left.last,
+  );
+}

@@ -1,0 +1,27 @@
+import type { SymbolMatch } from '@/core/interpretation';
+
+import { analyzeText } from './analyzeText';
+import { attachCues } from './attachCues';
+import { resolveDeceasedPersons } from './deceasedPersons';
+import { findKeywords } from './findKeywords';
+import type { Lexicon } from './lexicon';
+import { isAbsent, isOnlyIntended, isPredicateNegated } from './negation';
+import { rankMatches } from './rankMatches';
+import { resolveCues } from './resolveCues';
+import { resolveSymbols } from './resolveSymbols';
+
+/** Returns the ranked symbols of a dream, each with its spans in `text` and the cues that apply to it. */
+export function matchSymbols(text: string, lexicon: Lexicon): SymbolMatch[] {
+  const tokens = analyzeText(text, lexicon);
+  const candidates = findKeywords(tokens, lexicon.grammar);
+  const { mentions, phrases } = resolveSymbols(tokens, candidates, lexicon);
+  const scope = { tokens, phrases, lexicon };
+
+  const presentMentions = resolveDeceasedPersons(tokens, mentions, candidates, lexicon).filter((mention) =>
+    mention.keyword.isVerb ? !isPredicateNegated(scope, mention) : !isAbsent(scope, mention),
+  );
+  const cues = resolveCues(tokens, candidates, phrases, lexicon).filter(
+    (cue) => !isPredicateNegated(scope, cue) && !isOnlyIntended(scope, cue),
+  );
+  return rankMatches(tokens, presentMentions, attachCues(tokens, presentMentions, cues, lexicon));
+}

@@ -1,0 +1,80 @@
+import type { Lexicon } from './lexicon';
+import { getAdjacentToken, NOT_FOUND, skipTokens, type Step } from './neighbors';
+import type { ResolvedSymbols } from './resolveSymbols';
+import type { KeywordMatch, Token } from './token';
+
+export interface NegationScope {
+  tokens: Token[];
+  phrases: ResolvedSymbols['phrases'];
+  lexicon: Lexicon;
+}
+
+function isNegator({ tokens, phrases }: NegationScope, index: number): boolean {
+  return index !== NOT_FOUND && !phrases[index] && Boolean(tokens[index]?.classes.has('negators'));
+}
+
+function getOrigin({ lexicon }: NegationScope, match: KeywordMatch): [origin: number, step: Step] {
+  return lexicon.grammar.isHeadFinal ? [match.last, 1] : [match.first, -1];
+}
+
+/** Whether a verb or an adjective is negated by its own suffix or by a negator: "ısırmadı", "did not bite". */
+export function isPredicateNegated(scope: NegationScope, match: KeywordMatch): boolean {
+  if (match.reading.isNegated) return true;
+  if (match.reading.hasConjunction || match.reading.hasCopula) return false;
+  // A Turkic finite verb ends its clause, so a negator after it belongs to the next one.
+  const [origin, step] = getOrigin(scope, match);
+  const index = skipTokens(
+    scope.tokens,
+    origin,
+    step,
+    ({ classes }) => !classes.has('negators') && (classes.has('auxiliaries') || classes.has('adverbs')),
+  );
+  return isNegator(scope, index);
+}
+
+/** Whether an action is only wanted or attempted: "tried to bite me", "öldürmek istedim". */
+export function isOnlyIntended(scope: NegationScope, match: KeywordMatch): boolean {
+  const [origin, step] = getOrigin(scope, match);
+  const index = skipTokens(
+    scope.tokens,
+    origin,
+    step,
+    ({ classes, isFunctionWord }) => isFunctionWord && !classes.has('intentWords') && classes.has('auxiliaries'),
+  );
+  return scope.tokens[index]?.classes.has('intentWords') ?? false;
+}
+
+/** Whether the token at `index` is the noun of a prepositional phrase or that preposition: "لم يكن في البئر ماء". */
+function isInLocativePhrase({ tokens, lexicon }: NegationScope, index: number): boolean {
+  const isLocative = (token: Token | undefined): boolean =>
+    lexicon.prepositions.get(token?.folded ?? '')?.includes('locative') ?? false;
+  return lexicon.grammar.adjectivePosition === 'afterNoun' && isLocative(tokens[index - 1]);
+}
+
+/** Whether the token at `index` is the other noun of a coordination: "no trees or houses", "su ve ekmek yoktu". */
+function isConjunct(tokens: Token[], index: number, step: Step): boolean {
+  const coordinator = getAdjacentToken(tokens, index, step === 1 ? -1 : 1);
+  return Boolean(coordinator?.classes.has('coordinators') && coordinator.classes.has('negationFillers'));
+}
+
+/** Whether a thing is said to be absent: "there was no water", "su yoktu", "لم يكن هناك ماء". */
+export function isAbsent(scope: NegationScope, match: KeywordMatch): boolean {
+  const { tokens, lexicon } = scope;
+  const { reading } = match;
+  if (reading.hasCopula || reading.hasConjunction || (reading.case && reading.case !== 'accusative')) return false;
+  // "لم يكن الماء صافيا" negates the adjective, not the water.
+  if (reading.isDefinite && !lexicon.grammar.isHeadFinal) return false;
+
+  const [origin, step] = getOrigin(scope, match);
+  const skipsAdjectives = step === -1 && lexicon.grammar.adjectivePosition === 'beforeNoun';
+  const index = skipTokens(tokens, origin, step, (token, tokenIndex) => {
+    if (token.classes.has('negators')) return false;
+    return (
+      token.classes.has('negationFillers') ||
+      (skipsAdjectives && token.isModifier) ||
+      isConjunct(tokens, tokenIndex, step) ||
+      isInLocativePhrase(scope, tokenIndex)
+    );
+  });
+  return isNegator(scope, index);
+}

@@ -1,0 +1,45 @@
+import type { KeywordCandidates } from './findKeywords';
+import { passesHomographRules } from './homographs';
+import type { Lexicon } from './lexicon';
+import type { ResolvedSymbols } from './resolveSymbols';
+import type { CueMatch, KeywordMatch, Token } from './token';
+
+/** A word can be a cue and a symbol at once, so a cue needs only a reading about as cheap as the best one. */
+const COST_TOLERANCE = 1;
+
+function toCueMatches(matches: KeywordMatch[]): CueMatch[] {
+  const cueMatches: CueMatch[] = [];
+  for (const { keyword, first, last, reading } of matches) {
+    if (keyword.cue) cueMatches.push({ keyword, first, last, reading, cue: keyword.cue });
+  }
+  return cueMatches;
+}
+
+/** A word of an ignored phrase or of a compound noun is not a cue: "fell asleep", "the Black Stone". */
+function isInsideOtherPhrase(match: CueMatch, phrases: ResolvedSymbols['phrases']): boolean {
+  const phrase = phrases[match.first];
+  if (!phrase || match.cue.role === 'circumstance') return false;
+  return !phrase.keyword.symbol || (!phrase.keyword.isVerb && !match.keyword.isVerb);
+}
+
+/** Returns the cues of the text. One word can be several cues ("fell"), but a cue phrase wins over its words. */
+export function resolveCues(
+  tokens: Token[],
+  candidates: KeywordCandidates,
+  phrases: ResolvedSymbols['phrases'],
+  { homographs, grammar }: Lexicon,
+): CueMatch[] {
+  const cuePhrases = toCueMatches(candidates.phrases);
+  const coveredIndexes = new Set<number>();
+  for (const { first, last, cue } of cuePhrases) {
+    if (cue.role !== 'circumstance') coveredIndexes.add(first).add(last);
+  }
+
+  const cueWords = toCueMatches(candidates.words.flat()).filter((match) => {
+    const token = tokens[match.first];
+    if (!token || token.isFunctionWord || coveredIndexes.has(match.first)) return false;
+    if (token.bestReading && match.reading.cost >= token.bestReading.cost + COST_TOLERANCE) return false;
+    return passesHomographRules(tokens, match, homographs, grammar);
+  });
+  return [...cuePhrases, ...cueWords].filter((match) => !isInsideOtherPhrase(match, phrases));
+}
