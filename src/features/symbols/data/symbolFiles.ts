@@ -8,6 +8,7 @@ export function loadSymbolFiles(): DreamSymbol[][] {
     require('@assets/data/symbols/animals/mammals.json'),
     require('@assets/data/symbols/animals/reptiles-fish-insects.json'),
     require('@assets/data/symbols/body/parts.json'),
+    require('@assets/data/symbols/clothing/clothing.json'),
     require('@assets/data/symbols/colors/colors.json'),
     require('@assets/data/symbols/events/events.json'),
     require('@assets/data/symbols/food/dishes-and-drinks.json'),
@@ -15,8 +16,10 @@ export function loadSymbolFiles(): DreamSymbol[][] {
     require('@assets/data/symbols/nature/land-and-water.json'),
     require('@assets/data/symbols/nature/sky.json'),
     require('@assets/data/symbols/people/family.json'),
+    require('@assets/data/symbols/places/places.json'),
     require('@assets/data/symbols/travel/travel.json'),
     require('@assets/data/symbols/wealth/wealth.json'),
     require('@assets/data/symbols/worship/practice.json'),
+    require('@assets/data/symbols/worship/unseen.json'),
   ];
 }

@@ -2,7 +2,7 @@ import type { Locale, Localized } from '@/core/locale';
 
 import type { DreamSymbol, SymbolCategory } from '../domain/dreamSymbol';
 import { matchSymbols } from '../domain/matching/matchSymbols';
-import { createSearchEntry, rankSearchEntries, type SearchEntry, sortSymbolsByName } from '../domain/searchIndex';
+import { createSearchEntries, rankSearchEntries, type SearchEntry, sortSymbolsByName } from '../domain/searchIndex';
 import { getSymbols } from './dictionary';
 import { getLexicon } from './lexicons';
 
@@ -14,9 +14,7 @@ function getSortedSymbols(locale: Locale): DreamSymbol[] {
 }
 
 function findSymbolsByQuery(query: string, locale: Locale): DreamSymbol[] {
-  const entries = (searchEntries[locale] ??= getSortedSymbols(locale).map((symbol) =>
-    createSearchEntry(symbol, locale),
-  ));
+  const entries = (searchEntries[locale] ??= createSearchEntries(getSortedSymbols(locale), locale));
   const inflectedSymbolIds = matchSymbols(query, getLexicon(locale)).map(({ symbolId }) => symbolId);
   return rankSearchEntries(entries, query, inflectedSymbolIds);
 }

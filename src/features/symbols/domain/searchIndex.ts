@@ -13,7 +13,6 @@ export interface SearchEntry {
 const SEPARATOR = '|';
 const ARABIC_ARTICLE_PATTERN = /(^|[ |])ال(?=[^ |]{2})/g;
 const IGNORED_PUNCTUATION_PATTERN = /['’.()]/g;
-const WORD_SEPARATOR_PATTERN = /[\s-]+/g;
 const MIN_INFIX_LENGTH = 3;
 
 const ALPHABETS: Localized = {
@@ -26,7 +25,8 @@ const ALPHABETS: Localized = {
 function foldSearchText(text: string): string {
   return foldText(text)
     .replace(IGNORED_PUNCTUATION_PATTERN, '')
-    .replace(WORD_SEPARATOR_PATTERN, ' ')
+    .replaceAll('-', ' ')
+    .replaceAll('/', SEPARATOR)
     .replace(ARABIC_ARTICLE_PATTERN, '$1');
 }
 
@@ -51,17 +51,20 @@ export function sortSymbolsByName(symbols: DreamSymbol[], locale: Locale): Dream
     .map(({ symbol }) => symbol);
 }
 
-export function createSearchEntry(symbol: DreamSymbol, locale: Locale): SearchEntry {
-  const keywords = [
-    ...symbol.keywords[locale],
-    ...(symbol.verbKeywords?.[locale] ?? []).map((verb) => verb.replace('/', SEPARATOR)),
-    ...(symbol.contextKeywords?.[locale] ?? []).map(({ keyword }) => keyword),
-  ];
-  return {
-    symbol,
-    name: foldSearchText(SEPARATOR + symbol.name[locale] + SEPARATOR),
-    keywords: foldSearchText(SEPARATOR + keywords.join(SEPARATOR) + SEPARATOR),
-  };
+function listKeywords({ keywords, verbKeywords, contextKeywords }: DreamSymbol, locale: Locale): string[] {
+  return keywords[locale].concat(
+    verbKeywords?.[locale] ?? [],
+    contextKeywords?.[locale]?.map(({ keyword }) => keyword) ?? [],
+  );
+}
+
+export function createSearchEntries(symbols: DreamSymbol[], locale: Locale): SearchEntry[] {
+  // One call for the whole dictionary is several times faster than one for each symbol.
+  const foldLines = (createLine: (symbol: DreamSymbol) => string): string[] =>
+    foldSearchText(symbols.map((symbol) => SEPARATOR + createLine(symbol) + SEPARATOR).join('\n')).split('\n');
+  const names = foldLines((symbol) => symbol.name[locale]);
+  const keywords = foldLines((symbol) => listKeywords(symbol, locale).join(SEPARATOR));
+  return symbols.map((symbol, index) => ({ symbol, name: names[index] ?? '', keywords: keywords[index] ?? '' }));
 }
 
 /**
@@ -69,7 +72,7 @@ export function createSearchEntry(symbol: DreamSymbol, locale: Locale): SearchEn
  * `inflectedSymbolIds` are the symbols that the matcher finds in `query`.
  */
 export function rankSearchEntries(entries: SearchEntry[], query: string, inflectedSymbolIds: string[]): DreamSymbol[] {
-  const folded = foldSearchText(query.replaceAll(SEPARATOR, ' ').trim());
+  const folded = foldSearchText(query.replace(/[\s|/]+/g, ' ').trim());
   if (!folded) return [];
   const prefix = SEPARATOR + folded;
   const whole = prefix + SEPARATOR;

@@ -9,10 +9,16 @@ export interface KeywordCandidates {
   words: KeywordMatch[][];
 }
 
+/** An ignored noun phrase is an idiom, so it is not inflected: "at the foot of" does not cover "at the feet of". */
+function fitsPhrase(reading: Reading, position: number, keyword: Keyword, grammar: Grammar): boolean {
+  const isIdiom = !keyword.symbol && !keyword.cue && !keyword.isVerb;
+  return (!isIdiom || reading.cost < 1) && grammar.fitsPhrase(reading, position, keyword);
+}
+
 function findPhraseReading(token: Token, keyword: Keyword, position: number, grammar: Grammar): Reading | undefined {
   const lemmas = keyword.pattern[position];
   return token.readings.find(
-    (reading) => lemmas?.includes(reading.lemma) && grammar.fitsPhrase(reading, position, keyword),
+    (reading) => lemmas?.includes(reading.lemma) && fitsPhrase(reading, position, keyword, grammar),
   );
 }
 
@@ -37,7 +43,7 @@ function matchPhrase(tokens: Token[], start: KeywordMatch, grammar: Grammar): Ke
       return undefined;
     }
   }
-  return grammar.fitsPhrase(start.reading, 0, keyword) ? { keyword, first, last, reading } : undefined;
+  return fitsPhrase(start.reading, 0, keyword, grammar) ? { keyword, first, last, reading } : undefined;
 }
 
 /** Returns every keyword that the readings of `tokens` allow, before any ambiguity is resolved. */

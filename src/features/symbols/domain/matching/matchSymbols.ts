@@ -6,6 +6,8 @@ import { resolveDeceasedPersons } from './deceasedPersons';
 import { findKeywords } from './findKeywords';
 import type { Lexicon } from './lexicon';
 import { isAbsent, isOnlyIntended, isPredicateNegated } from './negation';
+import { createParsedText } from './parsedText';
+import { hasImpersonalSubject } from './personalActions';
 import { rankMatches } from './rankMatches';
 import { resolveCues } from './resolveCues';
 import { resolveSymbols } from './resolveSymbols';
@@ -23,5 +25,7 @@ export function matchSymbols(text: string, lexicon: Lexicon): SymbolMatch[] {
   const cues = resolveCues(tokens, candidates, phrases, lexicon).filter(
     (cue) => !isPredicateNegated(scope, cue) && !isOnlyIntended(scope, cue),
   );
-  return rankMatches(tokens, presentMentions, attachCues(tokens, presentMentions, cues, lexicon));
+  const parsedText = createParsedText(tokens, presentMentions);
+  const shownMentions = presentMentions.filter((mention) => !hasImpersonalSubject(parsedText, mention, lexicon));
+  return rankMatches(tokens, shownMentions, attachCues(parsedText, shownMentions, cues, lexicon));
 }

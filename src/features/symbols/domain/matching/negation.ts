@@ -21,14 +21,14 @@ function getOrigin({ lexicon }: NegationScope, match: KeywordMatch): [origin: nu
 export function isPredicateNegated(scope: NegationScope, match: KeywordMatch): boolean {
   if (match.reading.isNegated) return true;
   if (match.reading.hasConjunction || match.reading.hasCopula) return false;
-  // A Turkic finite verb ends its clause, so a negator after it belongs to the next one.
   const [origin, step] = getOrigin(scope, match);
-  const index = skipTokens(
-    scope.tokens,
-    origin,
-    step,
-    ({ classes }) => !classes.has('negators') && (classes.has('auxiliaries') || classes.has('adverbs')),
-  );
+  // The subject stands between an Arabic negator and its adjective: "لم يكن الماء صافيا".
+  const skipsSubject =
+    !match.keyword.isVerb && !match.reading.isDefinite && scope.lexicon.grammar.adjectivePosition === 'afterNoun';
+  const index = skipTokens(scope.tokens, origin, step, ({ classes, bestReading }) => {
+    if (classes.has('negators')) return false;
+    return classes.has('auxiliaries') || classes.has('adverbs') || (skipsSubject && Boolean(bestReading?.isDefinite));
+  });
   return isNegator(scope, index);
 }
 

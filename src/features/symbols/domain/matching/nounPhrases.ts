@@ -1,8 +1,8 @@
-import type { Cue, GrammaticalCase } from '../cue';
+import type { GrammaticalCase } from '../cue';
 import type { DreamSymbol } from '../dreamSymbol';
 import type { PrepositionCases } from './grammar';
 import { getClauseRange, MAX_TOKEN_DISTANCE, skipTokens, type TokenRange } from './neighbors';
-import type { Mention, ParsedText, Token } from './token';
+import type { CueFrame, Mention, ParsedText, Token } from './token';
 
 const DEFAULT_OBJECT_CASES: GrammaticalCase[] = ['accusative'];
 
@@ -10,7 +10,7 @@ export function hasConditionalMeaning(symbol: DreamSymbol, cueId: string | undef
   return symbol.conditionalMeanings?.some((meaning) => meaning.cueId === cueId) ?? false;
 }
 
-export function acceptsObjectCase(cue: Cue, cases: GrammaticalCase[]): boolean {
+export function acceptsObjectCase(cue: CueFrame, cases: GrammaticalCase[]): boolean {
   return (cue.objectCases ?? DEFAULT_OBJECT_CASES).some((objectCase) => cases.includes(objectCase));
 }
 
@@ -61,7 +61,7 @@ function isOblique(text: ParsedText, mention: Mention, prepositions: Preposition
 export function findAntecedent(
   text: ParsedText,
   index: number,
-  cue: Cue,
+  cue: CueFrame,
   prepositions: PrepositionCases,
   isCandidate: (mention: Mention) => boolean = () => true,
 ): Mention[] {

@@ -98,12 +98,12 @@ function selectWord(
 }
 
 /** A text of one word has no neighbors to consult, so the word is taken for its symbol: a plain keyword first. */
-function selectOnlyWord(candidates: KeywordMatch[]): KeywordMatch | undefined {
+function selectOnlyWord(token: Token, candidates: KeywordMatch[]): KeywordMatch | undefined {
   const matches = candidates.filter(({ keyword, reading }) => keyword.symbol && !reading.isDerived);
   const lowestCost = Math.min(...matches.map(({ reading }) => reading.cost));
   const cheapest = matches.filter(({ reading }) => reading.cost === lowestCost);
   const best = selectCheapest(cheapest.filter(({ keyword }) => !keyword.context)) ?? selectCheapest(cheapest);
-  return best && best.reading.cost < 1 ? best : undefined;
+  return best && (best.reading.cost === 0 || (best.reading.cost < 1 && !token.isFunctionWord)) ? best : undefined;
 }
 
 /** Decides which symbol, if any, each token names. A phrase wins over its words, and an ambiguous word names none. */
@@ -114,7 +114,8 @@ export function resolveSymbols(tokens: Token[], candidates: KeywordCandidates, l
     const words = candidates.words[index] ?? [];
     let match = phrases[index];
     if (!match && words.some(({ keyword }) => keyword.symbol)) {
-      match = (tokens.length === 1 ? selectOnlyWord(words) : undefined) ?? selectWord(tokens, token, words, lexicon);
+      match =
+        (tokens.length === 1 ? selectOnlyWord(token, words) : undefined) ?? selectWord(tokens, token, words, lexicon);
     }
     const mention = match?.first === index ? toMention(match) : undefined;
     if (mention) mentions.push(mention);

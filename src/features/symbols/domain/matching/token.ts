@@ -90,12 +90,17 @@ export interface Mention extends KeywordMatch {
   symbol: DreamSymbol;
 }
 
+/** The part of a cue that decides which nouns it can attach to. */
+export type CueFrame = Pick<Cue, 'id' | 'role' | 'objectCases' | 'converseCueId'>;
+
 export interface CueMatch extends KeywordMatch {
-  cue: Cue;
+  cue: CueFrame;
 }
 
 export interface ParsedText {
   tokens: Token[];
+  /** By token index, the mentions that cover the token. */
+  mentionsByIndex: (Mention[] | undefined)[];
   /** By token index, the noun mention that covers the token. */
   nounMentions: (Mention | undefined)[];
 }

@@ -51,6 +51,8 @@ function combineForms(left: string, right: string): string {
     .join(' ');
 }
 
+/** With the article, the conjunction و still costs less than one affix letter. */
+export const WAW_COST = 0.45;
 const CONJUNCTIONS = 'و ف';
 const THIRD_PERSON_PRONOUNS = 'ه ها هم هما هن ك كم';
 const POSSESSIVE_PRONOUNS = `ي نا ${THIRD_PERSON_PRONOUNS}`;
@@ -72,7 +74,7 @@ export function createNounPrefixes(): AffixTable<NounPrefix> {
       [forms, { inflection, hasArticle, cost }],
       [
         combineForms('و', forms),
-        { inflection: { ...inflection, hasConjunction: true }, hasArticle, cost: cost + 0.45 },
+        { inflection: { ...inflection, hasConjunction: true }, hasArticle, cost: cost + WAW_COST },
       ],
       [
         combineForms('ف', forms),

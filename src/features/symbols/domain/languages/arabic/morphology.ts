@@ -4,7 +4,6 @@ import { appendValue } from '../../matching/multimap';
 import type { Lemma, Reading, Word } from '../../matching/token';
 import { cleanWord } from '../../matching/tokenize';
 import {
-  type AffixTable,
   createNounPrefixes,
   createNounSuffixes,
   createVerbPrefixes,
@@ -15,13 +14,14 @@ import {
   type VerbPrefix,
   type VerbStemKind,
   type VerbSuffix,
+  WAW_COST,
 } from './affixes';
+import { createSegmenter, type Segmentation } from './segmenter';
 import { listNounStems, listVerbStems, type Stem } from './stems';
 
 const NORMALIZED_PATTERN = /^[\u0621-\u063a\u0641-\u064a/]*$/;
 const HARAKAT_AND_TATWEEL_PATTERN = /[\p{M}\u0640]/gu;
 const HAMZA_LETTERS = 'أإآ';
-const MAX_AFFIX_LENGTH = 5;
 const SPELLING_COST = 0.1;
 /** Makes a noun the default when a word is also a verb. */
 const VERB_COST = 0.25;
@@ -52,42 +52,6 @@ function matchFunctionWord({ text, folded }: Word, spellings: Map<string, string
   return hasConjunction && spellings.has(folded.slice(1)) ? { folded: folded.slice(1), isExact: false } : undefined;
 }
 
-/** A division of a word into a prefix, a stem and a suffix that the tables all know. */
-interface Segmentation<Prefix, Kind, Suffix> {
-  prefix: Prefix;
-  stem: Stem<Kind>;
-  suffix: Suffix;
-  prefixLength: number;
-  suffixLength: number;
-}
-
-function segmentWord<Prefix, Kind, Suffix extends { stemKinds: Kind[] }>(
-  folded: string,
-  prefixes: AffixTable<Prefix>,
-  stems: Map<string, Stem<Kind>[]>,
-  suffixes: AffixTable<Suffix>,
-): Segmentation<Prefix, Kind, Suffix>[] {
-  const segmentations: Segmentation<Prefix, Kind, Suffix>[] = [];
-  const maxAffixLength = Math.min(MAX_AFFIX_LENGTH, folded.length - 1);
-  for (let prefixLength = 0; prefixLength <= maxAffixLength; prefixLength += 1) {
-    const wordPrefixes = prefixes.get(folded.slice(0, prefixLength));
-    if (!wordPrefixes) continue;
-    for (let end = folded.length; end > prefixLength && folded.length - end <= MAX_AFFIX_LENGTH; end -= 1) {
-      const wordStems = stems.get(folded.slice(prefixLength, end));
-      const wordSuffixes = wordStems && suffixes.get(folded.slice(end));
-      if (!wordStems || !wordSuffixes) continue;
-      const suffixLength = folded.length - end;
-      for (const stem of wordStems) {
-        for (const suffix of wordSuffixes) {
-          if (!suffix.stemKinds.includes(stem.kind)) continue;
-          for (const prefix of wordPrefixes) segmentations.push({ prefix, stem, suffix, prefixLength, suffixLength });
-        }
-      }
-    }
-  }
-  return segmentations;
-}
-
 function readNoun(text: string, segmentation: Segmentation<NounPrefix, NounStemKind, NounSuffix>): Reading | undefined {
   const { prefix, stem, suffix, prefixLength, suffixLength } = segmentation;
   const { lemma } = stem;
@@ -108,7 +72,8 @@ function readVerb(text: string, segmentation: Segmentation<VerbPrefix, VerbStemK
   const isPresent = stem.kind === 'present' || stem.kind === 'presentWithoutWeakLetter';
   if (isPresent !== (prefix.tense === 'present') || text.endsWith('ة')) return undefined;
   if (prefix.isAmbiguous && stem.folded.length < 3) return undefined;
-  const affixCost = prefixLength - (prefix.inflection.hasConjunction && text.startsWith('و') ? 0.55 : 0) + suffixLength;
+  const affixCost =
+    prefixLength - (prefix.inflection.hasConjunction && text.startsWith('و') ? 1 - WAW_COST : 0) + suffixLength;
   const cost = VERB_COST + affixCost + (prefix.isAmbiguous ? SPELLING_COST : 0);
   const reading = { lemma: stem.lemma, cost, ...prefix.inflection, ...suffix.inflection };
   // The first person of a verb that starts with hamza is spelled like its past tense, but with madda: آكل.
@@ -124,16 +89,16 @@ function createAnalyzer(lemmas: Lemma[], rules: LanguageRules): Analyzer {
     else
       listNounStems(lemma, irregularStems.get(lemma.text)).forEach((stem) => appendValue(nounStems, stem.folded, stem));
   }
-  const [nounPrefixes, nounSuffixes] = [createNounPrefixes(), createNounSuffixes()];
-  const [verbPrefixes, verbSuffixes] = [createVerbPrefixes(), createVerbSuffixes()];
+  const segmentNoun = createSegmenter(createNounPrefixes(), nounStems, createNounSuffixes());
+  const segmentVerb = createSegmenter(createVerbPrefixes(), verbStems, createVerbSuffixes());
 
   return ({ text, folded }) => {
     const readings: Reading[] = [];
-    for (const segmentation of segmentWord(folded, nounPrefixes, nounStems, nounSuffixes)) {
+    for (const segmentation of segmentNoun(folded)) {
       const reading = readNoun(text, segmentation);
       if (reading) readings.push(reading);
     }
-    for (const segmentation of segmentWord(folded, verbPrefixes, verbStems, verbSuffixes)) {
+    for (const segmentation of segmentVerb(folded)) {
       const reading = readVerb(text, segmentation);
       if (reading) readings.push(reading);
     }

@@ -3,9 +3,10 @@ import { expandWordList, type LanguageRules, parseIrregularForms } from '../../m
 import { appendValue } from '../../matching/multimap';
 import type { Inflection, Lemma, Reading, Word } from '../../matching/token';
 import { cleanWord, foldWord } from '../../matching/tokenize';
+import { getStemPhonology, isVowel } from './phonology';
 import { listNounStems, listVerbStems, removePossessiveSuffix, type Stem } from './stems';
 import type { TurkicLocale } from './suffixes';
-import { createSuffixParser, getPhonology, isVowel } from './suffixParser';
+import { createSuffixParser } from './suffixParser';
 
 const SPECIAL_LETTERS = 'çğıöşüə';
 /** Capital I is kept, because it is ı on a Turkish keyboard and i on an English one. */
@@ -24,6 +25,8 @@ const MAX_STRICT_STEM_LENGTH = 4;
 const OMITTED_LETTER_COST = 0.1;
 /** "Attım" is the verb "I threw" rather than the noun predicate "I was a horse". */
 const COPULA_COST = 1.5;
+/** The plural counts as one letter, so "dişlerim" is "my teeth" rather than "I bite". */
+const PLURAL_DISCOUNT = 2;
 const PASSIVE_COST = 0.5;
 const VERB_COST = 0.25;
 
@@ -65,9 +68,10 @@ function matchFunctionWord({ text, folded }: Word, spellings: Map<string, string
   return counts?.some((count) => count !== undefined) ? { folded, isExact: counts.includes(0) } : undefined;
 }
 
-function getInflectionCost({ lemma }: Stem, { hasCopula, isPassive, case: grammaticalCase }: Inflection): number {
+function getInflectionCost({ lemma }: Stem, inflection: Inflection): number {
+  const { hasCopula, isPassive, isPlural } = inflection;
   if (lemma.isVerb) return VERB_COST + (isPassive ? PASSIVE_COST : 0);
-  return hasCopula && !grammaticalCase ? COPULA_COST : 0;
+  return (hasCopula && !inflection.case ? COPULA_COST : 0) - (isPlural ? PLURAL_DISCOUNT : 0);
 }
 
 function createAnalyzer(lemmas: Lemma[], rules: LanguageRules, locale: TurkicLocale): Analyzer {
@@ -82,28 +86,27 @@ function createAnalyzer(lemmas: Lemma[], rules: LanguageRules, locale: TurkicLoc
     for (const stem of stems) appendValue(stemsByFoldedText, foldWord(stem.text), stem);
   }
 
-  const readStem = ({ text, folded }: Word, stem: Stem, typedLetters: string): Reading[] => {
+  const appendReadings = (readings: Reading[], { text, folded }: Word, stem: Stem, typedLetters: string): void => {
     const { lemma, state } = stem;
     const { length } = stem.text;
-    if (stem.precedesVowel && !isVowel(folded[length])) return [];
+    if (stem.precedesVowel && !isVowel(folded[length])) return;
     const omittedCount = countOmittedLetters(text, stem.text, length <= MAX_STRICT_STEM_LENGTH ? typedLetters : '');
-    if (omittedCount === undefined) return [];
+    if (omittedCount === undefined) return;
 
-    const phonology = getPhonology(stem.text);
-    if (frontHarmonyNouns.has(lemma.text)) phonology.isFront = true;
-    // The infinitive suffix counts as part of the stem, so that a whole infinitive costs as much as a bare noun.
+    stem.phonology ??= getStemPhonology(stem.text, frontHarmonyNouns.has(lemma.text));
+    // The suffix of an infinitive is part of its dictionary form.
     const suffixLength = text === lemma.text ? 0 : folded.length - length;
-    const cost = suffixLength + omittedCount * OMITTED_LETTER_COST;
-    return parseSuffixes(folded, length, state, phonology).map((inflection) =>
-      Object.assign(inflection, { lemma, cost: cost + getInflectionCost(stem, inflection) }),
-    );
+    for (const inflection of parseSuffixes(folded, length, state, stem.phonology)) {
+      const cost = suffixLength + omittedCount * OMITTED_LETTER_COST + getInflectionCost(stem, inflection);
+      readings.push(Object.assign(inflection, { lemma, cost }));
+    }
   };
 
   return (word, typedLetters) => {
     const readings: Reading[] = [];
     for (let length = word.folded.length; length > 0; length -= 1) {
       const stems = stemsByFoldedText.get(word.folded.slice(0, length));
-      if (stems) for (const stem of stems) readings.push(...readStem(word, stem, typedLetters));
+      if (stems) for (const stem of stems) appendReadings(readings, word, stem, typedLetters);
     }
     return readings;
   };

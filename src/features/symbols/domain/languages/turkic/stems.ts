@@ -1,6 +1,6 @@
 import type { Lemma } from '../../matching/token';
+import { isVowel, type Phonology } from './phonology';
 import type { SuffixState, TurkicLocale } from './suffixes';
-import { isVowel } from './suffixParser';
 
 /** A form in which a lemma can start a word. */
 export interface Stem {
@@ -9,6 +9,8 @@ export interface Stem {
   state: SuffixState;
   /** The stem is an alternation that occurs only before a vowel: köpeğ-, burn-. */
   precedesVowel: boolean;
+  /** Computed on first use. */
+  phonology?: Phonology;
 }
 
 const SOFTENED_CONSONANTS: Record<TurkicLocale, Record<string, string>> = {

@@ -1,13 +1,7 @@
 import { appendValue } from '../../matching/multimap';
 import type { Inflection } from '../../matching/token';
+import { appendLetter, getPhonology, isVowel, type Phonology } from './phonology';
 import { NON_FINAL_STATES, type Suffix, SUFFIXES_BY_STATE, type SuffixState, type TurkicLocale } from './suffixes';
-
-/** What a suffix needs to know about the sounds before it. */
-export interface Phonology {
-  isFront: boolean;
-  isRounded: boolean;
-  ending: 'vowel' | 'voiced' | 'voiceless';
-}
 
 /** A suffix as it is spelled after a given phonology. */
 interface Allomorph {
@@ -19,28 +13,7 @@ interface Allomorph {
 /** Returns the inflection of every valid suffix chain that spells `word` from `position` to its end. */
 export type SuffixParser = (word: string, position: number, state: SuffixState, phonology: Phonology) => Inflection[];
 
-const VOWELS = 'aeəıioöuü';
-const FRONT_VOWELS = 'eəiöü';
-const ROUNDED_VOWELS = 'oöuü';
-const VOICELESS_CONSONANTS = 'çfhkpsşt';
 const TEMPLATE_PART_PATTERN = /\(.\)|./g;
-
-export function isVowel(letter: string | undefined): boolean {
-  return letter !== undefined && VOWELS.includes(letter);
-}
-
-function appendLetter(phonology: Phonology, letter: string): Phonology {
-  if (!isVowel(letter)) return { ...phonology, ending: VOICELESS_CONSONANTS.includes(letter) ? 'voiceless' : 'voiced' };
-  return { isFront: FRONT_VOWELS.includes(letter), isRounded: ROUNDED_VOWELS.includes(letter), ending: 'vowel' };
-}
-
-/** Returns the phonology at the end of `stem`, which is spelled with its special letters. */
-export function getPhonology(stem: string): Phonology {
-  let index = stem.length - 1;
-  while (index > 0 && !isVowel(stem[index])) index -= 1;
-  const phonology = appendLetter({ isFront: true, isRounded: false, ending: 'voiced' }, stem.charAt(index));
-  return index === stem.length - 1 ? phonology : appendLetter(phonology, stem.charAt(stem.length - 1));
-}
 
 function spellTemplate(template: string, suffix: Suffix, initial: Phonology): Allomorph {
   let phonology = initial;
@@ -52,7 +25,7 @@ function spellTemplate(template: string, suffix: Suffix, initial: Phonology): Al
 
     if (symbol === 'I') {
       folded += phonology.isRounded ? 'u' : 'i';
-      phonology = { ...phonology, ending: 'vowel' };
+      phonology = getPhonology(phonology.isFront, phonology.isRounded, 'vowel');
       continue;
     }
     let letter = symbol;
@@ -80,26 +53,34 @@ function listAllomorphs(locale: TurkicLocale, state: SuffixState, phonology: Pho
 }
 
 export function createSuffixParser(locale: TurkicLocale): SuffixParser {
-  const cache = new Map<string, Map<string, Allomorph[]>>();
+  const cache: Partial<Record<SuffixState, Map<Phonology, Map<string, Allomorph[]>>>> = {};
 
-  const parseSuffixes: SuffixParser = (word, position, state, phonology) => {
-    if (position === word.length) return NON_FINAL_STATES.has(state) ? [] : [{}];
-    const key = `${state} ${phonology.ending} ${phonology.isFront} ${phonology.isRounded}`;
-    let allomorphsByInitial = cache.get(key);
+  const getAllomorphs = (state: SuffixState, phonology: Phonology, initial: string): Allomorph[] | undefined => {
+    const allomorphsByPhonology = (cache[state] ??= new Map());
+    let allomorphsByInitial = allomorphsByPhonology.get(phonology);
     if (!allomorphsByInitial) {
       allomorphsByInitial = listAllomorphs(locale, state, phonology);
-      cache.set(key, allomorphsByInitial);
+      allomorphsByPhonology.set(phonology, allomorphsByInitial);
     }
+    return allomorphsByInitial.get(initial);
+  };
 
+  return (word, stemLength, stemState, stemPhonology) => {
     const inflections: Inflection[] = [];
-    for (const allomorph of allomorphsByInitial.get(word.charAt(position)) ?? []) {
-      const { folded, suffix } = allomorph;
-      if (!word.startsWith(folded, position)) continue;
-      for (const rest of parseSuffixes(word, position + folded.length, suffix.next, allomorph.phonology)) {
-        inflections.push({ ...suffix.inflection, ...rest });
+    const chain: Inflection[] = [];
+    const extendChain = (position: number, state: SuffixState, phonology: Phonology): void => {
+      if (position === word.length) {
+        if (!NON_FINAL_STATES.has(state)) inflections.push(Object.assign({}, ...chain));
+        return;
       }
-    }
+      getAllomorphs(state, phonology, word.charAt(position))?.forEach((allomorph) => {
+        if (!word.startsWith(allomorph.folded, position)) return;
+        chain.push(allomorph.suffix.inflection);
+        extendChain(position + allomorph.folded.length, allomorph.suffix.next, allomorph.phonology);
+        chain.pop();
+      });
+    };
+    extendChain(stemLength, stemState, stemPhonology);
     return inflections;
   };
-  return parseSuffixes;
 }

@@ -105,7 +105,7 @@ const VERB_ENDINGS = [
 
 const CONJUNCTION = defineSuffix('ki', 'ki', 'end');
 const TENSE_COPULAS = [
-  defineSuffix('(y)DI', '(y)dI', 'pastTense', FINITE),
+  defineSuffix('(y)DI DI', '(y)dI', 'pastTense', FINITE),
   defineSuffix('(y)mIs', '(y)mIs', 'tense', FINITE),
   defineSuffix('DIr', 'dIr', 'end', FINITE),
   defineSuffix('(y)ken', '(y)ken (y)kAn', 'end', { ...FINITE, person: undefined }),

@@ -1,0 +1,22 @@
+import { detectLanguage } from './detectLanguage';
+
+it.each([
+  ['I saw a snake near the water', 'en'],
+  ['My teeth were falling out', 'en'],
+  ['Rüyamda büyük bir yılan gördüm', 'tr'],
+  ['denizde yuzuyordum cok korktum', 'tr'],
+  ['Böyük bir ilan məni qovurdu', 'az'],
+  ['yuxuda ilan gordum', 'az'],
+  ['men denizde idim cox qorxdum', 'az'],
+  ['رأيت ثعبانا في البيت', 'ar'],
+  ['حلمت اني اشتريت iPhone جديد', 'ar'],
+])('detects the language of "%s"', (text, expected) => {
+  expect(detectLanguage(text)).toBe(expected);
+});
+
+it.each(['', '12345 !!!', 'snake water', 'bir at gördüm', 'Я видел змею', 'the yuxuda and rüyamda'])(
+  'is undefined for "%s"',
+  (text) => {
+    expect(detectLanguage(text)).toBeUndefined();
+  },
+);

@@ -1,0 +1,146 @@
+import { createMatcher } from '../../../../../../tests/support/matcherFixture';
+
+const { describeMatches } = createMatcher('tr', {
+  snake: { keywords: ['yılan'], cueIds: ['kill', 'bite', 'black', 'white', 'at-home'], category: 'animals' },
+  dog: { keywords: ['köpek'], cueIds: ['chase'], category: 'animals' },
+  cat: { keywords: ['kedi'], cueIds: ['black', 'white'], category: 'animals' },
+  bird: { keywords: ['kuş'], cueIds: ['kill', 'fly'], category: 'animals' },
+  horse: { keywords: ['at'], category: 'animals' },
+  bear: { keywords: ['ayı'], category: 'animals' },
+  wolf: { keywords: ['kurt'], category: 'animals' },
+  shark: { keywords: ['köpek balığı'], category: 'animals' },
+  moon: { keywords: ['ay'] },
+  tree: { keywords: ['ağaç'] },
+  nose: { keywords: ['burun'] },
+  tooth: { keywords: ['diş'], cueIds: ['fall-out'] },
+  water: { keywords: ['su'], cueIds: ['clear', 'drink'] },
+  sea: { keywords: ['deniz'], cueIds: ['swim'] },
+  well: { keywords: ['kuyu'], cueIds: ['fall-into'] },
+  snow: { keywords: ['kar'] },
+  gold: { keywords: ['altın'] },
+  rose: { keywords: ['gül'] },
+  clock: { keywords: ['saat'] },
+  kaaba: { keywords: ['kâbe'] },
+  light: { keywords: ['ışık'] },
+  bread: { keywords: ['ekmek'], cueIds: ['eat', 'give', 'receive'] },
+  honey: { keywords: ['bal'], cueIds: ['eat'] },
+  mirror: { keywords: ['ayna'], cueIds: ['break'] },
+  face: { contextKeywords: { yüz: ['yıkamak', 'ayna'] } },
+  wife: { keywords: ['karı'], category: 'people' },
+  father: { keywords: ['baba'], cueIds: ['smile'], category: 'people' },
+  'dead-person': { keywords: ['rahmetli'], cueIds: ['smile', 'bestow'], category: 'people' },
+  prayer: { verbKeywords: ['namaz kılmak'] },
+  flying: { verbKeywords: ['uçmak'], category: 'actions' },
+  crying: { verbKeywords: ['ağlamak'], category: 'actions' },
+  laughing: { verbKeywords: ['gülmek'], category: 'actions' },
+  death: { verbKeywords: ['ölmek'], category: 'events' },
+});
+
+function expectMatches(text: string, expected: string[]): void {
+  expect(describeMatches(text)).toEqual(expected);
+}
+
+it.each([
+  ['Yılanlardan çok korktum', ['snake']],
+  ['Meğer denizdeymişiz', ['sea']],
+  ["Kâbe'yi gördüm", ['kaaba']],
+  ['Duvardaki saati gördüm', ['clock']],
+])('reads suffix chains: %s', expectMatches);
+
+it.each([
+  ['Köpeğin sesini duydum', ['dog']],
+  ['Ağacı gördüm', ['tree']],
+  ['Burnum büyümüştü', ['nose']],
+  ['Suyun sesi geldi', ['water']],
+])('reads softened consonants and lost vowels: %s', expectMatches);
+
+it.each([
+  ['Havada uçuyordum', ['flying']],
+  ['Havada uçuyodum', ['flying']],
+  ['Sonra uçmuşum', ['flying']],
+  ['Ağlayarak uyandım', ['crying']],
+  ['Ağladığımı gördüm', ['crying']],
+])('reads a verb in any tense: %s', expectMatches);
+
+it.each([
+  ['Ayakta aynı sunumu yaptım', []],
+  ['Birisi beni kurtardı', []],
+])('rejects an invalid suffix chain: %s', expectMatches);
+
+it.each([
+  ['BÜYÜK BİR YILAN GÖRDÜM', ['snake']],
+  ['Işık büyüyordu', ['light']],
+  ['ruyamda kopek ve yilan vardi', ['dog', 'snake']],
+])('reads capitals and text without special letters: %s', expectMatches);
+
+it.each([
+  ['Şu tarafa gittim', []],
+  ['Dış tarafa gittim', []],
+  ['Sonra sabah oldu', []],
+  ['Dedem birden öldü', ['death']],
+])('takes a typed special letter as evidence: %s', expectMatches);
+
+it.each([
+  ['Masanın altında saklandım', []],
+  ['Hepsini dışarı attım', []],
+  ['Karım bana bakıyordu', ['wife']],
+  ['Üç ay önce gördüm', []],
+  ['Bir ayı geliyordu', ['bear']],
+  ['Bana bir gül uzattı', ['rose']],
+  ['Bana bakıp güldü', ['laughing']],
+  ['Yüzümü yıkadım', ['face']],
+  ['Yüz lira verdim', []],
+])('settles homographs: %s', expectMatches);
+
+it.each([
+  ['Köpek balıkları geldi', ['shark']],
+  ['Köpek balığından kaçtım', ['shark']],
+  ['Namazımı kılıyordum', ['prayer']],
+])('inflects the head of a phrase: %s', expectMatches);
+
+it.each([
+  ['Arkadaşım Deniz geldi', []],
+  ["Deniz'e mektup yazdım", []],
+  ['Deniz çok güzeldi', ['sea']],
+])('does not read a personal name as a symbol: %s', expectMatches);
+
+it.each([
+  ['Hiç su yoktu', []],
+  ['Su ve ekmek yoktu', []],
+  ['Yılan değildi, köpekti', ['dog']],
+  ['Hiç ağlamadım', []],
+  ['Yılandan korkmadım', ['snake']],
+])('leaves out what is absent or negated: %s', expectMatches);
+
+it.each([
+  ['Siyah bir kedi ve beyaz bir yılan', ['cat+black', 'snake+white']],
+  ['Su çok berraktı', ['water+clear']],
+  ['Su berrak değildi', ['water']],
+  ['Bir yılan gördüm, simsiyahtı', ['snake+black']],
+])('gives each adjective to its own noun: %s', expectMatches);
+
+it.each([
+  ['Yılanı öldürdüm', ['snake+kill']],
+  ['Yılanı öldürüp kaçtım', ['snake+kill']],
+  ['Yılan bir kuşu öldürdü', ['snake', 'bird']],
+  ['Yılan beni soktu', ['snake+bite']],
+  ['Yılan beni sokmadı', ['snake']],
+  ['Beni kovalayan köpek durdu', ['dog+chase']],
+  ['Dişlerimin döküldüğünü gördüm', ['tooth+fall-out']],
+  ['Ayna kırıldı', ['mirror+break']],
+  ['Kuyuya düştüm', ['well+fall-into']],
+  ['Denizde yüzüyordum', ['sea+swim']],
+  ['Ekmek ve bal yedim', ['bread+eat', 'honey+eat']],
+  ['Evimde yılan vardı', ['snake+at-home']],
+  ['Yılanı öldürmek istedim', ['snake']],
+])('attaches an action by case and person: %s', expectMatches);
+
+it.each([
+  ['Bir yılan geldi, onu öldürdüm', ['snake+kill']],
+  ['Bir yılan gördüm, beni ısırdı', ['snake+bite']],
+])('follows a pronoun or an omitted argument: %s', expectMatches);
+
+it.each([
+  ['Rahmetli babam gülümsüyordu', ['dead-person+smile', 'father+smile']],
+  ['Rahmetli babam bana ekmek verdi', ['dead-person+bestow', 'father', 'bread+receive']],
+])('reads a late relative as two symbols: %s', expectMatches);
