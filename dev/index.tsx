@@ -10,6 +10,7 @@ import { App } from '@/App';
 import { PreviewFrame } from './PreviewFrame';
 import { addSampleJournal } from './sampleJournal';
 import { createFakeServices, type FakeServices } from './stand-ins/createFakeServices';
+import { createFakeStorage } from './stand-ins/createFakeStorage';
 
 declare global {
   interface Window {
@@ -19,7 +20,7 @@ declare global {
 }
 
 const parameters = new URLSearchParams(window.location.search);
-const services = createFakeServices(openExpoSqliteDatabase);
+const services = createFakeServices(createFakeStorage(openExpoSqliteDatabase));
 services.deviceLanguageCode = parameters.get('language') ?? getLocales()[0].languageCode;
 services.faults.isUnavailable = parameters.has('unavailable');
 const fixedTime = parameters.get('now');

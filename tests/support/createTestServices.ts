@@ -1,15 +1,11 @@
 import { createFakeServices } from '../../dev/stand-ins/createFakeServices';
-import { FakeSqlDatabase } from '../../dev/stand-ins/FakeSqlDatabase';
+import type { FakeSqlDatabase } from '../../dev/stand-ins/FakeSqlDatabase';
+import { createTestStorage } from './createTestStorage';
 
-/** Monday 11 January 2027, in the local time zone. */
-export const TEST_NOW = new Date(2027, 0, 11, 9, 0);
-
-/** Returns the app's services over real SQLite in memory: a new database, or `database` to simulate a restart. */
-export async function createTestServices(database?: FakeSqlDatabase) {
-  const sqlDatabase = database ?? (await FakeSqlDatabase.create());
-  const services = createFakeServices(async () => sqlDatabase);
-  services.clock.setNow(TEST_NOW);
-  return { ...services, database: sqlDatabase };
+/** Returns the test storage with a stand-in for every other service. Pass `existingDatabase` to simulate a restart. */
+export async function createTestServices(existingDatabase?: FakeSqlDatabase) {
+  const storage = await createTestStorage(existingDatabase);
+  return { ...createFakeServices(storage), database: storage.database };
 }
 
 export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
