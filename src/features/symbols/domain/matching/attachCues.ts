@@ -49,7 +49,7 @@ function attachCue(text: ParsedText, match: CueMatch, lexicon: Lexicon): Attachm
     ({ first, last }) => last - first > match.last - match.first,
   );
   // "Dead" in "my dead father" names the dead person; it does not say that the father dies in the dream.
-  if (enclosing && enclosing.symbol === lexicon.deadPersonSymbol) return [];
+  if (text.mentionsByIndex[match.first]?.some(({ symbol }) => symbol === lexicon.deadPersonSymbol)) return [];
 
   const { cueId, mentions: targets } = findTargets(text, match, lexicon);
   // A target is extended to the mentions that overlap it, so that "my late father smiled" reaches both symbols.

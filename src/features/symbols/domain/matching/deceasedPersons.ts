@@ -1,7 +1,7 @@
 import type { DreamSymbol } from '../dreamSymbol';
 import type { KeywordCandidates } from './findKeywords';
 import type { Lexicon } from './lexicon';
-import { getAdjacentToken, type Step } from './neighbors';
+import { getAdjacentToken, type Step, type TokenRange } from './neighbors';
 import type { Mention, Token } from './token';
 
 /** A person of a lower weight ("a dead man") adds nothing to the dead person. */
@@ -21,11 +21,16 @@ function findEnclosedRelative(mention: Mention, candidates: KeywordCandidates): 
   return [];
 }
 
-/** Returns the index of the word next to `mention` that says that it has died. */
-function findMarkerIndex(tokens: Token[], mention: Mention, steps: Step[]): number | undefined {
+/** Returns the one or two words next to `mention` that say that it has died: "late", "vefat eden". */
+function findMarker(tokens: Token[], mention: Mention, steps: Step[]): TokenRange | undefined {
   for (const step of steps) {
     const edge = step === 1 ? mention.last : mention.first;
-    if (getAdjacentToken(tokens, edge, step)?.classes.has('deceasedMarkers')) return edge + step;
+    const neighbor = getAdjacentToken(tokens, edge, step);
+    if (neighbor?.classes.has('deceasedMarkers')) return { first: edge + step, last: edge + step };
+    const isParticiple = step === -1 && neighbor?.readings.some(({ verbForm }) => verbForm);
+    if (isParticiple && getAdjacentToken(tokens, edge - 1, -1)?.classes.has('deceasedMarkers')) {
+      return { first: edge - 2, last: edge - 1 };
+    }
   }
   return undefined;
 }
@@ -42,21 +47,21 @@ export function resolveDeceasedPersons(
 ): Mention[] {
   if (!deadPersonSymbol) return mentions;
   const steps: Step[] = grammar.adjectivePosition === 'beforeNoun' ? [-1] : [1, -1];
-  const markerIndexes = new Set<number>();
+  const markerEndsByStart = new Map<number, number>();
   const additions = mentions.flatMap((mention): Mention[] => {
     const { symbol, keyword } = mention;
     if (symbol === deadPersonSymbol) return findEnclosedRelative(mention, candidates);
     if (keyword.isVerb || (symbol.category !== 'people' && symbol.category !== 'animals')) return [];
-    const markerIndex = findMarkerIndex(tokens, mention, steps);
-    if (markerIndex === undefined) return [];
-    markerIndexes.add(markerIndex);
+    const marker = findMarker(tokens, mention, steps);
+    if (!marker) return [];
+    markerEndsByStart.set(marker.first, marker.last);
     if (symbol.category === 'animals') return [];
-    const range = { first: Math.min(mention.first, markerIndex), last: Math.max(mention.last, markerIndex) };
+    const range = { first: Math.min(mention.first, marker.first), last: Math.max(mention.last, marker.last) };
     return [{ ...mention, ...range, symbol: deadPersonSymbol }];
   });
-  if (additions.length === 0 && markerIndexes.size === 0) return mentions;
+  if (additions.length === 0 && markerEndsByStart.size === 0) return mentions;
 
-  const isMarker = ({ first, last }: Mention): boolean => first === last && markerIndexes.has(first);
+  const isMarker = ({ first, last }: Mention): boolean => markerEndsByStart.get(first) === last;
   return [...mentions.filter((mention) => !isMarker(mention)), ...additions].sort(
     (left, right) => left.first - right.first || right.last - left.last,
   );

@@ -2,7 +2,7 @@ import type { GrammaticalCase } from '../cue';
 import type { LanguageRules } from './languageRules';
 import type { AnalyzedWord, CueMatch, Keyword, Lemma, Mention, ParsedText, Reading, Token, Word } from './token';
 
-/** Returns every valid reading of `word`. `typedLetters` holds the special letters that occur in the whole text. */
+/** Returns every valid reading of `word`. `typedLetters` is what `findTypedLetters` gives for the text. */
 export type Analyzer = (word: Word, typedLetters: string) => Reading[];
 
 export interface FunctionWordMatch {
@@ -14,7 +14,7 @@ export interface FunctionWordMatch {
 export interface Morphology {
   /** Returns the spelling in which keywords and dream words are compared. */
   normalizeWord(word: string): string;
-  /** Returns the special letters that occur in `text`. */
+  /** Returns the special letters that the writer of `text` is known to use. */
   findTypedLetters?(text: string): string;
   /** Returns, for each normalized word of a keyword, the lemma texts that satisfy it. The default is the word itself. */
   listLemmaTexts?(words: string[], isVerb: boolean): string[][];

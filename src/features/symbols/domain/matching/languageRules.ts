@@ -18,6 +18,7 @@ export const FUNCTION_WORD_CLASSES = [
 export const WORD_CLASSES = [
   ...FUNCTION_WORD_CLASSES,
   'abbreviations',
+  'absenceMarkers',
   'deceasedMarkers',
   'intentWords',
   'linkingWords',

@@ -65,6 +65,10 @@ export function isAbsent(scope: NegationScope, match: KeywordMatch): boolean {
   // "لم يكن الماء صافيا" negates the adjective, not the water.
   if (reading.isDefinite && !lexicon.grammar.isHeadFinal) return false;
 
+  // "Hiç kan akmadı" says that there was no blood.
+  const hasMarker = getAdjacentToken(tokens, match.first, -1)?.classes.has('absenceMarkers');
+  if (hasMarker && !reading.isDefinite && getAdjacentToken(tokens, match.last, 1)?.bestReading?.isNegated) return true;
+
   const [origin, step] = getOrigin(scope, match);
   const skipsAdjectives = step === -1 && lexicon.grammar.adjectivePosition === 'beforeNoun';
   const index = skipTokens(tokens, origin, step, (token, tokenIndex) => {

@@ -38,7 +38,10 @@ export function resolveCues(
   const cueWords = toCueMatches(candidates.words.flat()).filter((match) => {
     const token = tokens[match.first];
     if (!token || token.isFunctionWord || coveredIndexes.has(match.first)) return false;
-    if (token.bestReading && match.reading.cost >= token.bestReading.cost + COST_TOLERANCE) return false;
+    const { bestReading } = token;
+    // A passive can be a keyword in its own right (oğurlanmaq) and still be the cue's verb (oğurlamaq).
+    const isPassiveOfBest = match.reading.isPassive && bestReading?.lemma.isVerb;
+    if (bestReading && !isPassiveOfBest && match.reading.cost >= bestReading.cost + COST_TOLERANCE) return false;
     return passesHomographRules(tokens, match, homographs, grammar);
   });
   return [...cuePhrases, ...cueWords].filter((match) => !isInsideOtherPhrase(match, phrases));

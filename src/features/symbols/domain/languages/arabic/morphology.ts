@@ -22,6 +22,8 @@ import { listNounStems, listVerbStems, type Stem } from './stems';
 const NORMALIZED_PATTERN = /^[\u0621-\u063a\u0641-\u064a/]*$/;
 const HARAKAT_AND_TATWEEL_PATTERN = /[\p{M}\u0640]/gu;
 const HAMZA_LETTERS = 'أإآ';
+const MEDIAL_HAMZA_PATTERN = /.[أإآؤئ]/;
+const MAX_STRICT_STEM_LENGTH = 4;
 const SPELLING_COST = 0.1;
 /** Makes a noun the default when a word is also a verb. */
 const VERB_COST = 0.25;
@@ -40,6 +42,15 @@ function hasHamzaConflict(left: string, right: string): boolean {
   return false;
 }
 
+/** Whether a typed hamza shows that a short stem is not `spelling`: بأب is not باب. An initial one is often misspelled. */
+function isOtherWord(typedStem: string, spelling: string): boolean {
+  if (typedStem === spelling || spelling.length > MAX_STRICT_STEM_LENGTH) return false;
+  return (
+    hasHamzaConflict(typedStem, spelling) ||
+    (MEDIAL_HAMZA_PATTERN.test(typedStem) && !MEDIAL_HAMZA_PATTERN.test(spelling))
+  );
+}
+
 function matchFunctionWord({ text, folded }: Word, spellings: Map<string, string[]>): FunctionWordMatch | undefined {
   const candidates = spellings.get(folded);
   if (candidates) {
@@ -52,7 +63,11 @@ function matchFunctionWord({ text, folded }: Word, spellings: Map<string, string
   return hasConjunction && spellings.has(folded.slice(1)) ? { folded: folded.slice(1), isExact: false } : undefined;
 }
 
-function readNoun(text: string, segmentation: Segmentation<NounPrefix, NounStemKind, NounSuffix>): Reading | undefined {
+function readNoun(
+  text: string,
+  typedLetters: string,
+  segmentation: Segmentation<NounPrefix, NounStemKind, NounSuffix>,
+): Reading | undefined {
   const { prefix, stem, suffix, prefixLength, suffixLength } = segmentation;
   const { lemma } = stem;
   if ((prefix.hasArticle && !suffix.allowsArticle) || stem.folded.length < suffix.minStemLength) return undefined;
@@ -62,8 +77,12 @@ function readNoun(text: string, segmentation: Segmentation<NounPrefix, NounStemK
   if (text.endsWith('ة') && suffixLength > 0 && !suffix.inflection.isDerived && stem.kind !== 'bound') return undefined;
 
   const typedStem = text.slice(prefixLength, text.length - suffixLength);
-  if (stem.folded.length <= 4 && hasHamzaConflict(typedStem, lemma.text)) return undefined;
-  const cost = prefix.cost + suffixLength + (typedStem === lemma.text ? 0 : SPELLING_COST);
+  if (stem.kind === 'free' && isOtherWord(typedStem, lemma.text)) return undefined;
+  // A letter that the word lacks counts as an affix letter: a dropped hamza, or ه for ة from a writer who types ة.
+  const lacksLetter =
+    stem.kind === 'free' &&
+    (typedStem.length < lemma.text.length || (isFeminine && typedLetters !== '' && !text.endsWith('ة')));
+  const cost = prefix.cost + suffixLength + Number(lacksLetter) + (typedStem === lemma.text ? 0 : SPELLING_COST);
   return { lemma, cost, ...prefix.inflection, ...suffix.inflection };
 }
 
@@ -92,10 +111,10 @@ function createAnalyzer(lemmas: Lemma[], rules: LanguageRules): Analyzer {
   const segmentNoun = createSegmenter(createNounPrefixes(), nounStems, createNounSuffixes());
   const segmentVerb = createSegmenter(createVerbPrefixes(), verbStems, createVerbSuffixes());
 
-  return ({ text, folded }) => {
+  return ({ text, folded }, typedLetters) => {
     const readings: Reading[] = [];
     for (const segmentation of segmentNoun(folded)) {
-      const reading = readNoun(text, segmentation);
+      const reading = readNoun(text, typedLetters, segmentation);
       if (reading) readings.push(reading);
     }
     for (const segmentation of segmentVerb(folded)) {
@@ -116,6 +135,7 @@ function listLemmaTexts(words: string[]): string[][] {
 
 export const arabicMorphology: Morphology = {
   normalizeWord,
+  findTypedLetters: (text) => (text.includes('ة') ? 'ة' : ''),
   listLemmaTexts,
   isVerbLemma: (word) => word.includes('/'),
   createAnalyzer,

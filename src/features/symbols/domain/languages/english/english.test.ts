@@ -127,6 +127,7 @@ it.each([
 it.each([
   ['A snake came and I killed it', ['snake+kill']],
   ['A snake came and bit me', ['snake+bite']],
+  ['When I opened it the dog came in and bit me', ['dog+bite']],
   ['I saw a snake in the water and killed it', ['snake+kill', 'water']],
 ])('follows a pronoun or a shared subject: %s', expectMatches);
 
@@ -134,6 +135,11 @@ it.each([
   ['The snake did not bite me', ['snake']],
   ['The snake tried to bite me', ['snake']],
 ])('does not attach an action that did not happen: %s', expectMatches);
+
+it.each([
+  ['The birds were flying', ['bird']],
+  ['My father was flying', ['father', 'flying']],
+])('leaves out a personal action of an animal or a thing: %s', expectMatches);
 
 it.each([['I killed a big black snake', ['snake+kill+big+black']]])('lists actions before states: %s', expectMatches);
 

@@ -42,23 +42,27 @@ function resolveReferent({ text, verb, prepositions }: VerbContext, index: numbe
   return { isDreamer: false, mentions: findAntecedent(text, index, verb.cue, prepositions, isCandidate) };
 }
 
+/** Whether the token at `index` is a noun or a pronoun that a finite verb or an auxiliary follows. */
+function isSubject({ text, prepositions }: VerbContext, index: number): boolean {
+  const { tokens, nounMentions } = text;
+  const mention = nounMentions[index];
+  const classes = tokens[index]?.classes;
+  if (mention && findPreposition(text, mention, prepositions) !== undefined) return false;
+  if (!mention && !classes?.has('dreamerPronouns') && !classes?.has('pronouns')) return false;
+  if (index === getClauseRange(tokens, index).first) return true;
+  const next = tokens[skipTokens(tokens, index, 1, isAdverb)];
+  const isAuxiliary = next?.classes.has('auxiliaries') && next.folded !== 'to';
+  return isAuxiliary || (isVerbToken(next) && next?.bestReading?.verbForm !== 'participle');
+}
+
 /** Returns the subject that a clause without one shares with an earlier clause: "a snake came and bit me". */
 function findSharedSubject(context: VerbContext): Referent {
-  const { text, verb, prepositions } = context;
-  const { tokens, nounMentions } = text;
-  let last = getClauseRange(tokens, verb.first).first - 1;
-  while (
-    verb.first - last < 2 * MAX_TOKEN_DISTANCE &&
-    tokens[last]?.sentenceIndex === tokens[verb.first]?.sentenceIndex
-  ) {
-    const { first } = getClauseRange(tokens, last);
-    for (let index = first; index <= last && !isVerbToken(tokens[index]); index += 1) {
-      const mention = nounMentions[index];
-      const classes = tokens[index]?.classes;
-      const isNoun = mention && findPreposition(text, mention, prepositions) === undefined;
-      if (isNoun || classes?.has('dreamerPronouns') || classes?.has('pronouns')) return resolveReferent(context, index);
-    }
-    last = first - 1;
+  const { text, verb } = context;
+  const { tokens } = text;
+  const sentenceIndex = tokens[verb.first]?.sentenceIndex;
+  for (let index = verb.first - 1; index > verb.first - 2 * MAX_TOKEN_DISTANCE; index -= 1) {
+    if (tokens[index]?.sentenceIndex !== sentenceIndex) break;
+    if (isSubject(context, index)) return resolveReferent(context, index);
   }
   return DREAMER;
 }
@@ -108,8 +112,9 @@ function findFurtherObjects(context: VerbContext, object: Mention): Mention[] {
 
   const further = nounMentions[findNounPhraseHead(context, object.last + Number(isCoordinated))];
   const successor = further && tokens[further.last + 1];
-  const isSubject = successor?.boundary === 'none' && (isVerbToken(successor) || successor.classes.has('auxiliaries'));
-  return further && !isSubject ? [further] : [];
+  const startsClause =
+    successor?.boundary === 'none' && (isVerbToken(successor) || successor.classes.has('auxiliaries'));
+  return further && !startsClause ? [further] : [];
 }
 
 function findObjects(context: VerbContext): Mention[] {

@@ -50,6 +50,7 @@ it.each([
   ['Açarım birdən itdi', ['key+lose']],
   ['Qardaşım gəldi', ['brother']],
   ['Atam mənə baxırdı', ['father']],
+  ['Sonra ata mindim', ['horse']],
   ['Nəticəni elan etdilər', []],
 ])('settles homographs: %s', expectMatches);
 

@@ -20,8 +20,9 @@ const INFINITIVE_PATTERN = /..m[aeə][kq]$/;
 /** Nouns that end like an infinitive. In a list of context words they are read as nouns. */
 const INFINITIVE_LIKE_NOUNS = new Set(['ekmek', 'parmak', 'barmaq', 'ırmak', 'kaymak', 'qaymaq', 'çakmak', 'yamaq']);
 
-/** A stem up to this length has too many near neighbors to match when the text shows that its letter was available. */
+/** A short word that omits a special letter which its writer could type is another word: tas is not taş. */
 const MAX_STRICT_STEM_LENGTH = 4;
+const MAX_STRICT_WORD_LENGTH = 7;
 const OMITTED_LETTER_COST = 0.1;
 /** "Attım" is the verb "I threw" rather than the noun predicate "I was a horse". */
 const COPULA_COST = 1.5;
@@ -40,10 +41,11 @@ function normalizeWord(word: string, locale: TurkicLocale): string {
   return locale === 'az' ? text.replace(DIGRAPH_PATTERN, (digraph) => DIGRAPH_LETTERS[digraph] ?? digraph) : text;
 }
 
-/** Omits ı, which a text in capitals cannot show. */
+/** Returns the special letters that the writer of `text` could type. A text in capitals cannot show ı. */
 function findTypedLetters(text: string): string {
   const lowerCaseText = text.normalize('NFC').toLowerCase();
-  return [...SPECIAL_LETTERS].filter((letter) => letter !== 'ı' && lowerCaseText.includes(letter)).join('');
+  const keyboardLetters = /[çğş]/.test(lowerCaseText) ? 'çğıöşü' : '';
+  return keyboardLetters + [...'öüə'].filter((letter) => lowerCaseText.includes(letter)).join('');
 }
 
 /**
@@ -90,7 +92,8 @@ function createAnalyzer(lemmas: Lemma[], rules: LanguageRules, locale: TurkicLoc
     const { lemma, state } = stem;
     const { length } = stem.text;
     if (stem.precedesVowel && !isVowel(folded[length])) return;
-    const omittedCount = countOmittedLetters(text, stem.text, length <= MAX_STRICT_STEM_LENGTH ? typedLetters : '');
+    const isStrict = length <= MAX_STRICT_STEM_LENGTH && text.length <= MAX_STRICT_WORD_LENGTH;
+    const omittedCount = countOmittedLetters(text, stem.text, isStrict ? typedLetters : '');
     if (omittedCount === undefined) return;
 
     stem.phonology ??= getStemPhonology(stem.text, frontHarmonyNouns.has(lemma.text));

@@ -4,6 +4,9 @@ import { getAdjacentToken, getClauseRange, MAX_TOKEN_DISTANCE, skipTokens } from
 import { acceptsObjectCase, findAntecedent, isNounPrefix, listNounMentions } from '../../matching/nounPhrases';
 import type { CueMatch, Keyword, Mention, ParsedText, Reading, Token } from '../../matching/token';
 
+/** The past and present endings, by which a verb that the lexicon lacks is recognized. */
+const FINITE_ENDING_PATTERN = /...(?:[dt][iu](?:[mkq]|l[ae]r)?|yor(?:um|uz|lar)?|[iu]r[ae]m)$/;
+
 /** Returns the cases that `mention` can have: "yılanı" is an accusative or a possessed nominative. */
 function listCases({ tokens }: ParsedText, mention: Mention, prepositions: PrepositionCases): GrammaticalCase[] {
   const postposition = getAdjacentToken(tokens, mention.last, 1);
@@ -104,7 +107,8 @@ function startsClause(token: Token, previous: Token): boolean {
   if (token.classes.has('conjunctions') || previous.classes.has('auxiliaries'))
     return !token.classes.has('auxiliaries');
   const reading = previous.bestReading;
-  if (!reading) return previous.classes.has('negators') && !token.classes.has('auxiliaries');
+  if (previous.isFunctionWord) return previous.classes.has('negators') && !token.classes.has('auxiliaries');
+  if (!reading) return FINITE_ENDING_PATTERN.test(previous.folded);
   return Boolean(reading.hasCopula) || (reading.lemma.isVerb && !reading.verbForm);
 }
 

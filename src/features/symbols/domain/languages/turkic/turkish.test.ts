@@ -44,6 +44,7 @@ it.each([
   ['Yılanlardan çok korktum', ['snake']],
   ['Meğer denizdeymişiz', ['sea']],
   ["Kâbe'yi gördüm", ['kaaba']],
+  ['Ön dişlerim', ['tooth']],
   ['Duvardaki saati gördüm', ['clock']],
 ])('reads suffix chains: %s', expectMatches);
 
@@ -77,6 +78,7 @@ it.each([
   ['Şu tarafa gittim', []],
   ['Dış tarafa gittim', []],
   ['Sonra sabah oldu', []],
+  ['Çok kus dedi', []],
   ['Dedem birden öldü', ['death']],
 ])('takes a typed special letter as evidence: %s', expectMatches);
 
@@ -109,6 +111,7 @@ it.each([
   ['Su ve ekmek yoktu', []],
   ['Yılan değildi, köpekti', ['dog']],
   ['Hiç ağlamadım', []],
+  ['Hiç su akmadı', []],
   ['Yılandan korkmadım', ['snake']],
 ])('leaves out what is absent or negated: %s', expectMatches);
 
@@ -142,5 +145,6 @@ it.each([
 
 it.each([
   ['Rahmetli babam gülümsüyordu', ['dead-person+smile', 'father+smile']],
+  ['Vefat eden babam gülümsedi', ['dead-person+smile', 'father+smile']],
   ['Rahmetli babam bana ekmek verdi', ['dead-person+bestow', 'father', 'bread+receive']],
 ])('reads a late relative as two symbols: %s', expectMatches);
