@@ -25,7 +25,8 @@ function findVerbTargets(text: ParsedText, match: CueMatch, { grammar, prepositi
     case 'object':
       return { cueId: isAgentDreamer ? id : converseCueId, mentions: objects };
     case 'mutual':
-      return { cueId: id, mentions: isAgentDreamer ? objects : objects.length === 0 ? agents : [] };
+      if (isAgentDreamer) return { cueId: id, mentions: objects };
+      return { cueId: id, mentions: objects.length === 0 ? agents : [] };
     case 'patient':
     case 'state':
       return { cueId: id, mentions: objects.length > 0 ? objects : agents };

@@ -1,7 +1,10 @@
 import type { Lexicon } from './lexicon';
 import { getAdjacentToken, NOT_FOUND, skipTokens } from './neighbors';
 import { findAntecedent, findPreposition } from './nounPhrases';
-import type { CueMatch, Mention, ParsedText, Token } from './token';
+import type { CueMatch, Mention, ParsedText, Reading, Token } from './token';
+
+/** A possessed nominative is spelled like an accusative, and the subject of "olduğunu" is a genitive. */
+const SUBJECT_CASES: Reading['case'][] = [undefined, 'accusative', 'genitive'];
 
 /** Returns the noun that follows an attributive adjective: "a black, very hungry cat", "siyah bir kedi". */
 function findFollowingNoun(
@@ -49,11 +52,7 @@ function findPrecedingNouns(text: ParsedText, adjective: CueMatch, { preposition
     return findAntecedent(text, adjective.first, adjective.cue, prepositions);
   }
   const noun = nounMentions[index];
-  if (
-    !noun ||
-    (grammar.isHeadFinal && noun.reading.case && noun.reading.case !== 'accusative' && noun.reading.case !== 'genitive')
-  )
-    return [];
+  if (!noun || (grammar.isHeadFinal && !SUBJECT_CASES.includes(noun.reading.case))) return [];
 
   // In "the water in the pool was clear" the subject precedes the preposition.
   const prepositionIndex =

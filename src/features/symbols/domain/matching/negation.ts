@@ -44,7 +44,7 @@ export function isOnlyIntended(scope: NegationScope, match: KeywordMatch): boole
   return scope.tokens[index]?.classes.has('intentWords') ?? false;
 }
 
-/** Whether the token at `index` is the noun of a prepositional phrase or that preposition: "لم يكن في البئر ماء". */
+/** Whether the token at `index` follows an Arabic preposition of place: "لم يكن في البئر ماء". */
 function isInLocativePhrase({ tokens, lexicon }: NegationScope, index: number): boolean {
   const isLocative = (token: Token | undefined): boolean =>
     lexicon.prepositions.get(token?.folded ?? '')?.includes('locative') ?? false;

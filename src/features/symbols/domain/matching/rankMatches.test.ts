@@ -3,6 +3,7 @@ import { MAX_SYMBOL_COUNT } from './rankMatches';
 
 const { match, describeMatches } = createMatcher('en', {
   snake: { keywords: ['snake'], weight: 5, cueIds: ['kill'] },
+  bee: { keywords: ['bee'], cueIds: ['kill'] },
   key: { keywords: ['key'] },
   lamp: { keywords: ['lamp'] },
   killing: { verbKeywords: ['kill'], category: 'actions' },
@@ -36,6 +37,10 @@ it('returns the span of every mention and of every applied cue', () => {
 
 it('keeps an action as a symbol when it is not the cue of another', () => {
   expect(describeMatches('I killed the lamp')).toEqual(['killing', 'lamp']);
+});
+
+it('keeps an action that weighs as much as the symbol of which it is a cue', () => {
+  expect(describeMatches('I killed the bee')).toEqual(['killing', 'bee+kill']);
 });
 
 it('leaves out a word that two symbols claim equally', () => {

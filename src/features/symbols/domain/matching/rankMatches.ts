@@ -30,7 +30,7 @@ function rankSymbols(mentions: Mention[]): [DreamSymbol, Mention[]][] {
   return [...mentionsBySymbol].sort(([left], [right]) => right.weight - left.weight).slice(0, MAX_SYMBOL_COUNT);
 }
 
-/** Removes each action or color whose word is already shown as the cue of another symbol. */
+/** Removes each action or color whose word is already shown as the cue of a symbol that has a greater weight. */
 function removeCueMentions(mentions: Mention[], attachments: Attachment[]): Mention[] {
   const shownSymbols = new Set(rankSymbols(mentions).map(([symbol]) => symbol));
   const hostsByIndex = new Map<number, DreamSymbol[]>();
@@ -38,8 +38,8 @@ function removeCueMentions(mentions: Mention[], attachments: Attachment[]): Ment
     if (shownSymbols.has(symbol)) appendValue(hostsByIndex, match.first, symbol);
   }
   return mentions.filter(({ symbol, first }) => {
-    const hosts = hostsByIndex.get(first);
-    return !hosts || hosts.includes(symbol) || (symbol.category !== 'actions' && symbol.category !== 'colors');
+    if (symbol.category !== 'actions' && symbol.category !== 'colors') return true;
+    return !hostsByIndex.get(first)?.some((host) => host.weight > symbol.weight);
   });
 }
 

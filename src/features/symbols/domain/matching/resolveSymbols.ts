@@ -6,6 +6,8 @@ import type { KeywordMatch, Mention, Token } from './token';
 
 /** A context keyword whose context holds wins over a plain keyword with up to two affix letters fewer. */
 const CONTEXT_BONUS = 2.5;
+/** It wins over a common word with one affix letter fewer. */
+const CONTEXT_TOLERANCE = 1;
 
 export interface ResolvedSymbols {
   /** In text order. */
@@ -59,13 +61,25 @@ function selectCheapest(matches: KeywordMatch[]): KeywordMatch | undefined {
   return isAmbiguous ? undefined : best;
 }
 
+/** "Flying" is both a noun keyword and a form of the verb. Only the verb can have a subject or be negated. */
+function preferParticiple(match: KeywordMatch | undefined, matches: KeywordMatch[]): KeywordMatch | undefined {
+  const participle = matches.find(
+    ({ keyword, reading }) => reading.verbForm === 'participle' && keyword.symbol === match?.keyword.symbol,
+  );
+  return match && participle ? { ...participle, reading: { ...participle.reading, cost: match.reading.cost } } : match;
+}
+
 /** Whether a known word that is not a symbol here explains the token with fewer affixes than `match` does. */
 function isDisplaced(match: KeywordMatch, competitors: KeywordMatch[]): boolean {
-  const cost = match.reading.cost - (match.keyword.context && !match.keyword.isVerb ? 1 : 0);
-  return competitors.some(
-    ({ keyword, reading }) =>
-      reading.cost < cost && keyword.symbol !== match.keyword.symbol && keyword.cue?.role !== 'circumstance',
-  );
+  const isContextNoun = match.keyword.context && !match.keyword.isVerb;
+  const cost = match.reading.cost - (isContextNoun ? CONTEXT_TOLERANCE : 0);
+  return competitors.some(({ keyword, reading }) => {
+    if (keyword.symbol === match.keyword.symbol || keyword.cue?.role === 'circumstance') return false;
+    // A form that a common verb shares with another verb is the common verb: شفت is "I saw", not "she healed".
+    const isSharedVerbForm =
+      !keyword.cue && keyword.isVerb && match.keyword.isVerb && reading.lemma !== match.reading.lemma;
+    return reading.cost < cost || (isSharedVerbForm && reading.cost === cost);
+  });
 }
 
 function selectWord(
@@ -88,7 +102,7 @@ function selectWord(
     else if (!token.isFunctionWord || keyword.context) eligible.push(match);
   }
 
-  const best = selectCheapest(eligible);
+  const best = preferParticiple(selectCheapest(eligible), eligible);
   if (best && !isDisplaced(best, competitors) && !isDisplaced(best, best.keyword.context ? [] : contextless))
     return best;
   const fallback = token.isFunctionWord ? undefined : selectCheapest(contextless);

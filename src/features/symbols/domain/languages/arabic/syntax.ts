@@ -1,6 +1,6 @@
 import type { GrammaticalCase } from '../../cue';
 import type { PrepositionCases, Syntax, VerbArguments } from '../../matching/grammar';
-import { NOT_FOUND, skipTokens } from '../../matching/neighbors';
+import { getAdjacentToken, NOT_FOUND, skipTokens } from '../../matching/neighbors';
 import { acceptsObjectCase, findAntecedent, findPreposition } from '../../matching/nounPhrases';
 import type { CueMatch, Keyword, Mention, ParsedText, Reading, Token } from '../../matching/token';
 
@@ -15,29 +15,35 @@ function isTransparent({ classes, isModifier }: Token): boolean {
   return isModifier || classes.has('adverbs') || classes.has('auxiliaries') || classes.has('determiners');
 }
 
-/** Returns the consecutive nouns after `verb`, each with the cases that its preposition gives it. */
+/** Returns the cases that a preposition or a proclitic gives `mention`. A noun after و has those of `conjunct`. */
+function listCases(
+  text: ParsedText,
+  mention: Mention,
+  conjunct: FollowingNoun | undefined,
+  prepositions: PrepositionCases,
+): GrammaticalCase[] {
+  const preposition = text.tokens[findPreposition(text, mention, prepositions) ?? NOT_FOUND];
+  if (preposition) return prepositions.get(preposition.folded) ?? [];
+  const { case: proclitic, hasConjunction } = mention.reading;
+  // The proclitic ب means "in" and "into" as well as "with".
+  if (proclitic === 'instrumental') return [proclitic, 'locative', 'dative'];
+  if (proclitic) return [proclitic];
+  return hasConjunction ? (conjunct?.cases ?? []) : ['accusative'];
+}
+
+/** Returns the consecutive nouns after `verb`. */
 function listFollowingNouns(text: ParsedText, verb: CueMatch, prepositions: PrepositionCases): FollowingNoun[] {
   const { tokens, nounMentions } = text;
   const nouns: FollowingNoun[] = [];
-  let origin = verb.last;
   while (nouns.length < MAX_FOLLOWING_NOUN_COUNT) {
-    const index = skipTokens(tokens, origin, 1, (token, tokenIndex) => {
+    const previous = nouns.at(-1);
+    const index = skipTokens(tokens, (previous?.mention ?? verb).last, 1, (token, tokenIndex) => {
       const isFiller = prepositions.has(token.folded) || token.classes.has('dreamerPronouns');
       return !nounMentions[tokenIndex] && (isFiller || isTransparent(token));
     });
     const mention = nounMentions[index];
     if (!mention) break;
-    const preposition = tokens[findPreposition(text, mention, prepositions) ?? NOT_FOUND];
-    const { case: proclitic, hasConjunction } = mention.reading;
-    // The proclitic ب means both "with" and "in".
-    const procliticCases: GrammaticalCase[] | undefined =
-      proclitic === 'instrumental' ? [proclitic, 'locative', 'dative'] : proclitic && [proclitic];
-    const conjunctCases = hasConjunction ? (nouns.at(-1)?.cases ?? []) : undefined;
-    nouns.push({
-      mention,
-      cases: prepositions.get(preposition?.folded ?? '') ?? procliticCases ?? conjunctCases ?? ['accusative'],
-    });
-    origin = mention.last;
+    nouns.push({ mention, cases: listCases(text, mention, previous, prepositions) });
   }
   return nouns;
 }
@@ -63,36 +69,34 @@ function isDreamerAgent(verb: CueMatch, precedingNoun: Mention | undefined, dire
   return !(isFeminineSubject && secondNoun && !secondNoun.reading.hasConjunction);
 }
 
+/** Returns the subject that follows `verb`. In "أعطاني خبزا" the only noun is the gift, not the giver. */
+function findFollowingSubject({ reading }: CueMatch, directNouns: Mention[]): Mention | undefined {
+  const [firstNoun] = directNouns;
+  const isGiving = reading.lemma.keywords.some(({ cue }) => cue?.converseCueId);
+  const isGift = isGiving && reading.objectSuffix && directNouns.length === 1 && !firstNoun?.reading.isDefinite;
+  return isGift ? undefined : firstNoun;
+}
+
 function findArguments(text: ParsedText, verb: CueMatch, prepositions: PrepositionCases): VerbArguments {
   const { cue, reading } = verb;
   const followingNouns = listFollowingNouns(text, verb, prepositions);
   const directNouns = followingNouns.filter(({ cases }) => cases.includes('accusative')).map(({ mention }) => mention);
   const precedingNoun = findPrecedingNoun(text, verb);
   const isAgentDreamer = isDreamerAgent(verb, precedingNoun, directNouns);
+  const subject = reading.person === 'first' ? undefined : (precedingNoun ?? findFollowingSubject(verb, directNouns));
   const findOmitted = (): Mention[] => findAntecedent(text, verb.first, cue, prepositions);
 
-  // In "أعطاني خبزا" the indefinite noun is the gift, not the giver.
-  const isGift =
-    Boolean(cue.converseCueId ?? cue.id === 'bestow') &&
-    !directNouns[0]?.reading.isDefinite &&
-    directNouns.length === 1;
-  const mayFollow = reading.person !== 'first' && !(isGift && reading.objectSuffix);
-  const subject = reading.person === 'first' ? undefined : (precedingNoun ?? (mayFollow ? directNouns[0] : undefined));
+  const next = getAdjacentToken(text.tokens, verb.last, 1);
+  const hasUnknownSubject = next && !next.isFunctionWord && !next.bestReading;
+  const omittedAgents = subject || isAgentDreamer || hasUnknownSubject ? [] : findOmitted();
+  const agents = subject ? [subject] : omittedAgents;
+
   const objects = followingNouns
     .filter(({ mention, cases }) => (isAgentDreamer || mention !== subject) && acceptsObjectCase(cue, cases))
     .map(({ mention }) => mention);
-
-  const next = text.tokens[verb.last + 1];
-  const hasPronounObject =
-    reading.objectSuffix === 'other' || (next?.boundary === 'none' && next.classes.has('personPronouns'));
-  const hasUnknownSubject =
-    next?.clauseIndex === text.tokens[verb.last]?.clauseIndex && next && !next.isFunctionWord && !next.bestReading;
-  const pronounObjects = (): Mention[] => (precedingNoun && isAgentDreamer ? [precedingNoun] : findOmitted());
-  return {
-    isAgentDreamer,
-    agents: subject ? [subject] : isAgentDreamer || hasUnknownSubject ? [] : findOmitted(),
-    objects: hasPronounObject && objects.length === 0 ? pronounObjects() : objects,
-  };
+  const hasPronounObject = reading.objectSuffix === 'other' || next?.classes.has('personPronouns');
+  if (objects.length > 0 || !hasPronounObject) return { isAgentDreamer, agents, objects };
+  return { isAgentDreamer, agents, objects: precedingNoun && isAgentDreamer ? [precedingNoun] : findOmitted() };
 }
 
 /** A conjunction can precede only the first word of a phrase, and a noun phrase has no preposition inside it. */

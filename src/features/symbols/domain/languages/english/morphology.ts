@@ -12,6 +12,8 @@ const ES_PLURAL_PATTERN = /(?:[sxzo]|[cs]h)es$/;
 const DOUBLED_CONSONANT_PATTERN = /([^aeiou])\1$/;
 /** One syllable that ends in one vowel and one consonant: it doubles the consonant, so "hoping" is not "hop". */
 const DOUBLING_STEM_PATTERN = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
+/** Dying, lying and tying. */
+const YING_PATTERN = /^.ying$/;
 const INFLECTION_COST = 1;
 /** Makes a noun the default when a word is also a verb. */
 const VERB_COST = 0.25;
@@ -37,7 +39,7 @@ function restoreVerbStem(stem: string): string[] {
   if (!DOUBLING_STEM_PATTERN.test(stem)) stems.push(stem);
   if (DOUBLED_CONSONANT_PATTERN.test(stem)) stems.push(stem.slice(0, -1));
   if (stem.endsWith('i')) stems.push(`${stem.slice(0, -1)}y`);
-  if (stem.length === 2 && stem.endsWith('y')) stems.push(`${stem.slice(0, -1)}ie`);
+
   return stems;
 }
 
@@ -85,7 +87,8 @@ function createAnalyzer(lemmas: Lemma[], rules: LanguageRules): Analyzer {
     const presents = irregularPasts.get(folded) ?? (isRegularPast ? restoreVerbStem(folded.slice(0, -2)) : undefined);
     addReadings(verbs, presents, inflectedVerbCost, { verbForm: 'past' });
     if (folded.length > 4 && folded.endsWith('ing')) {
-      addReadings(verbs, restoreVerbStem(folded.slice(0, -3)), inflectedVerbCost, { verbForm: 'participle' });
+      const stems = YING_PATTERN.test(folded) ? [`${folded.charAt(0)}ie`] : restoreVerbStem(folded.slice(0, -3));
+      addReadings(verbs, stems, inflectedVerbCost, { verbForm: 'participle' });
     }
     return readings;
   };

@@ -28,6 +28,8 @@ const OMITTED_LETTER_COST = 0.1;
 const COPULA_COST = 1.5;
 /** The plural counts as one letter, so "dişlerim" is "my teeth" rather than "I bite". */
 const PLURAL_DISCOUNT = 2;
+/** The d of "sırada" starts a case suffix more often than it ends the stem of "sırat". */
+const SOFTENED_T_COST = 1.1;
 const PASSIVE_COST = 0.5;
 const VERB_COST = 0.25;
 
@@ -70,10 +72,11 @@ function matchFunctionWord({ text, folded }: Word, spellings: Map<string, string
   return counts?.some((count) => count !== undefined) ? { folded, isExact: counts.includes(0) } : undefined;
 }
 
-function getInflectionCost({ lemma }: Stem, inflection: Inflection): number {
+function getInflectionCost({ lemma, text }: Stem, inflection: Inflection): number {
   const { hasCopula, isPassive, isPlural } = inflection;
   if (lemma.isVerb) return VERB_COST + (isPassive ? PASSIVE_COST : 0);
-  return (hasCopula && !inflection.case ? COPULA_COST : 0) - (isPlural ? PLURAL_DISCOUNT : 0);
+  const softeningCost = text.endsWith('d') && lemma.text.endsWith('t') ? SOFTENED_T_COST : 0;
+  return softeningCost + (hasCopula && !inflection.case ? COPULA_COST : 0) - (isPlural ? PLURAL_DISCOUNT : 0);
 }
 
 function createAnalyzer(lemmas: Lemma[], rules: LanguageRules, locale: TurkicLocale): Analyzer {

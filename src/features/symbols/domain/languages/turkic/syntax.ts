@@ -4,6 +4,11 @@ import { getAdjacentToken, getClauseRange, MAX_TOKEN_DISTANCE, skipTokens } from
 import { acceptsObjectCase, findAntecedent, isNounPrefix, listNounMentions } from '../../matching/nounPhrases';
 import type { CueMatch, Keyword, Mention, ParsedText, Reading, Token } from '../../matching/token';
 
+interface CaseMarkedNoun {
+  mention: Mention;
+  cases: GrammaticalCase[];
+}
+
 /** The past and present endings, by which a verb that the lexicon lacks is recognized. */
 const FINITE_ENDING_PATTERN = /...(?:[dt][iu](?:[mkq]|l[ae]r)?|yor(?:um|uz|lar)?|[iu]r[ae]m)$/;
 
@@ -43,48 +48,6 @@ function isClauseKnown({ tokens, nounMentions }: ParsedText, first: number, verb
   });
 }
 
-function findArguments(text: ParsedText, verb: CueMatch, prepositions: PrepositionCases): VerbArguments {
-  const { cue, reading } = verb;
-  const { first } = getClauseRange(text.tokens, verb.first);
-  const nouns = listNounMentions(text, { first, last: verb.first - 1 }).map((mention) => ({
-    mention,
-    cases: listCases(text, mention, prepositions),
-  }));
-  const modifiedNoun = findModifiedNoun(text, verb);
-  const person = findPerson(text.tokens, verb);
-
-  // The subject of a nominalized verb is in the genitive: "dişlerimin döküldüğünü gördüm".
-  const subjectCase = reading.verbForm === 'nominalized' && reading.person ? 'genitive' : 'nominative';
-  const subjectCandidates = nouns.filter(({ cases }) => cases.includes(subjectCase) || cases.includes('nominative'));
-  const hasOwnSubject = reading.person !== 'first' && (person !== 'first' || cue.role !== 'object');
-  const explicitSubject = (
-    subjectCandidates.find(({ cases }) => !cases.includes('accusative')) ??
-    (cue.role === 'object' ? undefined : subjectCandidates[0])
-  )?.mention;
-  const isModifiedNounSubject = modifiedNoun && reading.verbForm !== 'nominalized';
-  const subject = isModifiedNounSubject ? modifiedNoun : hasOwnSubject ? explicitSubject : undefined;
-
-  // An indefinite object has no case suffix, and stands directly before its verb.
-  const objects = nouns
-    .filter(({ mention, cases }) => {
-      const isBareObject = cases.includes('nominative') && isBeforeVerb(text, mention, verb);
-      const isSubject = mention === subject && !(isBareObject && cue.converseCueId) && !cases.includes('accusative');
-      return !isSubject && acceptsObjectCase(cue, isBareObject ? [...cases, 'accusative'] : cases);
-    })
-    .map(({ mention }) => mention);
-  if (modifiedNoun && !isModifiedNounSubject) objects.push(modifiedNoun);
-
-  const isAgentDreamer = !isModifiedNounSubject && (person === 'first' || (!person && !subject));
-  const findOmitted = (): Mention[] =>
-    isClauseKnown(text, first, verb) ? findAntecedent(text, verb.first, cue, prepositions) : [];
-  const subjects =
-    subject && !(cue.converseCueId && objects.includes(subject)) ? [subject] : isAgentDreamer ? [] : findOmitted();
-  if (reading.isPassive) return { isAgentDreamer: false, agents: [], objects: subjects };
-  const isObjectOmitted =
-    isAgentDreamer && objects.length === 0 && !nouns.some(({ cases }) => cases.includes('accusative'));
-  return { isAgentDreamer, agents: subjects, objects: isObjectOmitted ? findOmitted() : objects };
-}
-
 /** Whether only particles and coordinated nouns separate `mention` from `verb`: "ekmek ve bal yedim". */
 function isBeforeVerb({ tokens, nounMentions }: ParsedText, mention: Mention, verb: CueMatch): boolean {
   const index = skipTokens(tokens, mention.last, 1, ({ classes }, tokenIndex) => {
@@ -94,6 +57,67 @@ function isBeforeVerb({ tokens, nounMentions }: ParsedText, mention: Mention, ve
     );
   });
   return index === verb.first;
+}
+
+/** Prefers a noun that cannot be an accusative. One that can is the subject only of a verb that needs no object. */
+function findSubject(
+  nouns: CaseMarkedNoun[],
+  { reading, cue }: CueMatch,
+  person: Reading['person'],
+): Mention | undefined {
+  if (reading.person === 'first' || (person === 'first' && cue.role === 'object')) return undefined;
+  // The subject of a nominalized verb is in the genitive: "dişlerimin döküldüğünü gördüm".
+  const allowsGenitive = reading.verbForm === 'nominalized' && reading.person !== undefined;
+  const candidates = nouns.filter(
+    ({ cases }) => cases.includes('nominative') || (allowsGenitive && cases.includes('genitive')),
+  );
+  const unambiguous = candidates.find(({ cases }) => !cases.includes('accusative'));
+  return (unambiguous ?? (cue.role === 'object' ? undefined : candidates[0]))?.mention;
+}
+
+function findObjects(
+  text: ParsedText,
+  nouns: CaseMarkedNoun[],
+  verb: CueMatch,
+  subject: Mention | undefined,
+): Mention[] {
+  const isObject = ({ mention, cases }: CaseMarkedNoun): boolean => {
+    // An indefinite object has no case suffix, and stands directly before its verb.
+    const isIndefiniteObject = cases.includes('nominative') && isBeforeVerb(text, mention, verb);
+    // In "bana ekmek verdi" the only nominative is the gift, not the giver.
+    const isGift = isIndefiniteObject && verb.cue.converseCueId !== undefined;
+    if (mention === subject && !isGift && !cases.includes('accusative')) return false;
+    return acceptsObjectCase(verb.cue, isIndefiniteObject ? [...cases, 'accusative'] : cases);
+  };
+  return nouns.filter(isObject).map(({ mention }) => mention);
+}
+
+function findArguments(text: ParsedText, verb: CueMatch, prepositions: PrepositionCases): VerbArguments {
+  const { first } = getClauseRange(text.tokens, verb.first);
+  const nouns = listNounMentions(text, { first, last: verb.first - 1 }).map((mention) => ({
+    mention,
+    cases: listCases(text, mention, prepositions),
+  }));
+  // An omitted object is a subject or a direct object of the earlier clause, not its setting.
+  const isCandidate = ({ reading }: Mention): boolean =>
+    verb.cue.role !== 'object' || !reading.case || reading.case === 'accusative';
+  const findOmitted = (): Mention[] =>
+    isClauseKnown(text, first, verb) ? findAntecedent(text, verb.first, verb.cue, prepositions, isCandidate) : [];
+
+  // A participle modifies its subject (uçan kuş), and a nominalized verb its object (öldürdüğüm yılan).
+  const modifiedNoun = findModifiedNoun(text, verb);
+  const modifiedSubject = verb.reading.verbForm === 'nominalized' ? undefined : modifiedNoun;
+  const person = modifiedSubject ? 'other' : findPerson(text.tokens, verb);
+  const subject = modifiedSubject ?? findSubject(nouns, verb, person);
+  const isAgentDreamer = person === 'first' || (!person && !subject);
+  const omittedAgents = subject || isAgentDreamer ? [] : findOmitted();
+  const agents = subject ? [subject] : omittedAgents;
+  if (verb.reading.isPassive) return { isAgentDreamer: false, agents: [], objects: agents };
+
+  const objects = modifiedNoun && !modifiedSubject ? [modifiedNoun] : findObjects(text, nouns, verb, subject);
+  const isObjectOmitted =
+    isAgentDreamer && objects.length === 0 && !nouns.some(({ cases }) => cases.includes('accusative'));
+  return { isAgentDreamer, agents, objects: isObjectOmitted ? findOmitted() : objects };
 }
 
 /** Only the last word of a compound is inflected. The noun of a verb phrase may be inflected too: "namazımı kıldım". */
