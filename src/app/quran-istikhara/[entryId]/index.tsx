@@ -1,0 +1,1 @@
+export { QuranIstikharaDetailScreen as default } from '@/features/quran-istikhara/presentation/QuranIstikharaDetailScreen';

@@ -1,0 +1,1 @@
+export { QuranIstikharaScreen as default } from '@/features/quran-istikhara/presentation/QuranIstikharaScreen';
