@@ -7,8 +7,8 @@ import { fontFamilies } from '@/theme/fonts';
 
 const SIZES = { small: 56, large: 168 };
 const FONT_SIZE_RATIO = 0.5;
-/** Letters whose bowl hangs below the baseline. They are lifted to the centre of the star. */
-const DESCENDING_LETTERS = 'جحخرزسشصضعغقمنوي';
+/** Letters that hang below the baseline with no dot above. They are lifted to the centre of the star. */
+const DESCENDING_LETTERS = 'جحرسصعموي';
 const DESCENDER_LIFT_EM = 0.24;
 
 /** Decorative: the letter's name is written beside it. */

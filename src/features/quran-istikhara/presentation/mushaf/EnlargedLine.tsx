@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { spacing } from '@/theme/layout';
@@ -10,29 +10,23 @@ import { getQuranTextStyle, tokenColorStyles } from './tokenStyles';
 
 const FONT_SIZE = 28;
 const MAX_FONT_SCALE = 1.5;
-const MAX_SINGLE_ROW_TOKEN_COUNT = 4;
+/** Unlike padding, a no-break space widens the area in which a platform draws overhanging strokes. */
+const SIDE_SPACE = '\u00A0';
 
-/** One printed line at reading size, in two balanced rows. The first word is marked whole, which keeps it joined. */
+/** One printed line at reading size, in as many rows as it needs. The first word is marked whole, to keep it joined. */
 export function EnlargedLine({ text }: { text: string }): ReactElement {
   const tokens = tokenizeLine(text);
   const firstWord = tokens.find(({ kind }) => kind !== 'ornament');
-  const splitIndex = Math.ceil(tokens.length / 2);
-  const rows =
-    tokens.length > MAX_SINGLE_ROW_TOKEN_COUNT ? [tokens.slice(0, splitIndex), tokens.slice(splitIndex)] : [tokens];
-
   return (
     <MushafPaper>
-      <View testID="enlarged-line" accessible accessibilityLanguage="ar" accessibilityLabel={text} style={styles.rows}>
-        {rows.map((row, rowIndex) => (
-          <Text key={rowIndex} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.row}>
-            {row.map((token, index) => (
-              <Fragment key={index}>
-                {index > 0 && ' '}
-                <Text style={[tokenColorStyles[token.kind], token === firstWord && styles.firstWord]}>
-                  {token.displayText}
-                </Text>
-              </Fragment>
-            ))}
+      <View testID="enlarged-line" accessible accessibilityLanguage="ar" accessibilityLabel={text} style={styles.line}>
+        {tokens.map((token, index) => (
+          <Text
+            key={index}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[styles.token, tokenColorStyles[token.kind], token === firstWord && styles.firstWord]}
+          >
+            {SIDE_SPACE + token.displayText + SIDE_SPACE}
           </Text>
         ))}
       </View>
@@ -41,8 +35,8 @@ export function EnlargedLine({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rows: { paddingBottom: spacing.xs },
-  // The line boxes overlap, because they are much taller than the letters.
-  row: { ...getQuranTextStyle(FONT_SIZE), marginVertical: -spacing.lg, textAlign: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingVertical: spacing.xs },
+  // The boxes overlap, because they are much larger than the letters.
+  token: { ...getQuranTextStyle(FONT_SIZE), marginVertical: -spacing.lg, marginHorizontal: -spacing.xs },
   firstWord: { color: mushafColors.target },
 });
