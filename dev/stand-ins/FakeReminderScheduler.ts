@@ -2,6 +2,8 @@ import type { ReminderContent, ReminderScheduler } from '@/core/services/Reminde
 
 export class FakeReminderScheduler implements ReminderScheduler {
   permission: 'granted' | 'denied' = 'granted';
+  /** While true, `schedule` and `cancelAll` reject and change nothing. */
+  shouldFail = false;
   scheduledReminders: { time: string; content: ReminderContent }[] = [];
   private handler: (() => void) | undefined;
   private hasPendingOpen = false;
@@ -15,10 +17,12 @@ export class FakeReminderScheduler implements ReminderScheduler {
   }
 
   async schedule(time: string, content: ReminderContent): Promise<void> {
+    if (this.shouldFail) throw new Error('schedule failed because shouldFail is true');
     this.scheduledReminders = [{ time, content }];
   }
 
   async cancelAll(): Promise<void> {
+    if (this.shouldFail) throw new Error('cancelAll failed because shouldFail is true');
     this.scheduledReminders = [];
   }
 

@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastProvider } from '@/components/feedback/Toast';
 import { StartupGate } from '@/components/root/StartupGate';
+import { useReminderLifecycle } from '@/features/settings/presentation/useReminderLifecycle';
 import { useInterpreterWarmUp } from '@/features/symbols/presentation/useInterpreterWarmUp';
 import { colors } from '@/theme/colors';
 
@@ -21,6 +22,7 @@ void preventAutoHideAsync();
 
 function Navigator(): ReactElement {
   useInterpreterWarmUp();
+  useReminderLifecycle();
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 

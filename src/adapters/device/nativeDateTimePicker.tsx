@@ -4,13 +4,18 @@ import { Platform } from 'react-native';
 
 import type { DateTimePickerProps, DateTimePickerService } from '@/core/services/deviceServices';
 
-function IosPicker({ onChange, ...props }: DateTimePickerProps): ReactElement {
+/** `onDismiss` is not passed on: iOS calls it when keyboard entry in the wheels ends, which is not a cancellation. */
+function IosPicker({ mode, value, minimumDate, maximumDate, locale, onChange }: DateTimePickerProps): ReactElement {
   return (
     <DateTimePicker
-      {...props}
+      mode={mode}
+      value={value}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
+      locale={locale}
       display="spinner"
       themeVariant="dark"
-      onValueChange={(_event, value) => onChange(value)}
+      onValueChange={(_event, selectedValue) => onChange(selectedValue)}
     />
   );
 }
@@ -24,6 +29,8 @@ function AndroidPicker({ mode, value, minimumDate, maximumDate, onChange, onDism
       minimumDate,
       maximumDate,
       onDismiss,
+      // A dialog that fails to open calls neither of the other callbacks.
+      onError: onDismiss,
       onValueChange: (_event, selectedValue) => onChange(selectedValue),
     }),
   );

@@ -11,6 +11,7 @@ export interface ReminderScheduler {
   hasPermission(): Promise<boolean>;
   /** Replaces any scheduled reminder with a daily one at `time` (HH:mm). */
   schedule(time: string, content: ReminderContent): Promise<void>;
+  /** Also removes a reminder that has been delivered. */
   cancelAll(): Promise<void>;
   /** Calls `handler` once for each tap on the reminder, including one that started the app. Returns the unsubscribe function. */
   onOpen(handler: () => void): () => void;
