@@ -11,6 +11,7 @@ import { PreviewFrame } from './PreviewFrame';
 import { addSampleJournal } from './sampleJournal';
 import { createFakeServices, type FakeServices } from './stand-ins/createFakeServices';
 import { createFakeStorage } from './stand-ins/createFakeStorage';
+import { PreviewCardSharer } from './stand-ins/PreviewCardSharer';
 
 declare global {
   interface Window {
@@ -21,6 +22,7 @@ declare global {
 
 const parameters = new URLSearchParams(window.location.search);
 const services = createFakeServices(createFakeStorage(openExpoSqliteDatabase));
+services.cardSharer = new PreviewCardSharer();
 services.deviceLanguageCode = parameters.get('language') ?? getLocales()[0].languageCode;
 services.faults.isUnavailable = parameters.has('unavailable');
 const fixedTime = parameters.get('now');

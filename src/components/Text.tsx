@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, type ColorName } from '@/theme/colors';
+import { fontFamilies } from '@/theme/fonts';
 import { MAX_FONT_SCALE_BY_VARIANT, typography, type TextVariant } from '@/theme/typography';
 
 import { useDirection } from './DirectionView';
@@ -12,7 +13,27 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps): ReactElement {
+const HONORIFIC = 'ﷺ';
+
+/** Sets the Prophet's honorific in Amiri, because the Latin typefaces lack the ligature. */
+function styleHonorifics(children: ReactNode): ReactNode {
+  if (typeof children !== 'string' || !children.includes(HONORIFIC)) return children;
+  return children.split(HONORIFIC).map((part, index) => (
+    <Fragment key={index}>
+      {index > 0 && <NativeText style={{ fontFamily: fontFamilies.arabicSerif }}>{HONORIFIC}</NativeText>}
+      {part}
+    </Fragment>
+  ));
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  children,
+  ...props
+}: TextProps): ReactElement {
   const direction = useDirection();
   return (
     <NativeText
@@ -24,6 +45,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
         isCentered && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {styleHonorifics(children)}
+    </NativeText>
   );
 }

@@ -6,7 +6,7 @@ const TEXT_COLORS = ['text', 'textSecondary', 'textMuted', 'gold', 'goldLight', 
 const TEXT_PAIRS = [
   ...TEXT_COLORS.flatMap((text) => SURFACES.map((surface) => [text, surface])),
   ...['goldLight', 'gold', 'goldDeep'].map((surface) => ['textOnGold', surface]),
-  ['goldLight', 'goldHighlight'],
+  ['gold', 'goldHighlight'],
   ['success', 'successTint'],
   ['danger', 'dangerTint'],
 ];

@@ -13,7 +13,11 @@ function createArabicSerifStyle(fontSize: number, lineHeight: number): TextStyle
   return { fontFamily: fontFamilies.arabicSerif, fontSize, lineHeight, paddingHorizontal: 2 };
 }
 
+/** Fully vowelled Arabic, in any interface language. */
+const scripture = createArabicSerifStyle(26, 52);
+
 const latinStyles = {
+  scripture,
   wordmark: { ...createSerifStyle(30, 36), letterSpacing: 4 },
   display: createSerifStyle(34, 40),
   title: createSerifStyle(28, 32),
@@ -32,6 +36,7 @@ export type TextVariant = keyof typeof latinStyles;
 
 /** No style here sets `letterSpacing`, which breaks Arabic joining. */
 const arabicStyles: Record<TextVariant, TextStyle> = {
+  scripture,
   wordmark: createArabicSerifStyle(34, 58),
   display: createArabicSerifStyle(34, 58),
   title: createArabicSerifStyle(28, 46),
@@ -50,6 +55,7 @@ export const typography: Record<Direction, Record<TextVariant, TextStyle>> = { l
 
 /** Large type is already legible, and at 200% one long Turkish word would not fit a 320 dp line. */
 export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  scripture: 1.6,
   wordmark: 1.2,
   display: 1.3,
   title: 1.3,

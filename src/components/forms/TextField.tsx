@@ -16,7 +16,7 @@ import { Text } from '../Text';
 /** The taller boxes stop growing and scroll inside, so the box and its caret fit above the keyboard. */
 const HEIGHTS = {
   line: { minHeight: sizes.button },
-  paragraph: { minHeight: 96, maxHeight: 200 },
+  paragraph: { minHeight: 76, maxHeight: 200 },
   page: { minHeight: 240, maxHeight: 240 },
 };
 

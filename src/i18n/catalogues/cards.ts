@@ -1,3 +1,48 @@
 import { defineCatalogue } from '../defineCatalogue';
 
-export const cards = defineCatalogue({ en: {}, tr: {}, az: {}, ar: {} });
+export const cards = defineCatalogue({
+  en: {
+    title: 'Create card',
+    subtitle: 'Choose a theme',
+    themes: { night: 'Night', emerald: 'Emerald', parchment: 'Parchment' },
+    showText: 'Show the dream’s text',
+    etiquette: 'Share good dreams with people you love.',
+    share: 'Share',
+    failed: 'Could not create the image',
+    untoldDream: 'May Allah make it good.',
+    disclaimer: 'Not a religious ruling or a prediction',
+  },
+  tr: {
+    title: 'Kart oluştur',
+    subtitle: 'Bir tema seçin',
+    themes: { night: 'Gece', emerald: 'Zümrüt', parchment: 'Parşömen' },
+    showText: 'Rüyanın metnini göster',
+    etiquette: 'Güzel rüyaları sevdiklerinizle paylaşın.',
+    share: 'Paylaş',
+    failed: 'Görsel oluşturulamadı',
+    untoldDream: 'Allah hayra çıkarsın.',
+    disclaimer: 'Dinî hüküm ya da gelecekten haber değildir',
+  },
+  az: {
+    title: 'Kart yarat',
+    subtitle: 'Görünüş seçin',
+    themes: { night: 'Gecə', emerald: 'Zümrüd', parchment: 'Perqament' },
+    showText: 'Yuxunun mətnini göstər',
+    etiquette: 'Xoş yuxuları sevdiklərinizlə bölüşün.',
+    share: 'Paylaş',
+    failed: 'Şəkli yaratmaq olmadı',
+    untoldDream: 'Allah xeyrə calasın.',
+    disclaimer: 'Dini hökm və ya gələcəkdən xəbər deyil',
+  },
+  ar: {
+    title: 'إنشاء بطاقة',
+    subtitle: 'اختر تصميمًا',
+    themes: { night: 'ليل', emerald: 'زمرّد', parchment: 'مخطوطة' },
+    showText: 'إظهار نص الرؤيا',
+    etiquette: 'حدّث بالرؤيا الحسنة من تحب.',
+    share: 'مشاركة',
+    failed: 'تعذّر إنشاء الصورة',
+    untoldDream: 'جعلها الله خيرًا.',
+    disclaimer: 'ليس حكمًا شرعيًا ولا تنبؤًا بالغيب',
+  },
+});

@@ -15,6 +15,7 @@ import type { Mood } from '@/core/entry';
 import type { Interpretation } from '@/core/interpretation';
 import type { Locale } from '@/core/locale';
 import { routes } from '@/core/routes';
+import { detectDirection } from '@/core/text/textDirection';
 import { detectLanguage } from '@/features/symbols/domain/detectLanguage';
 import { MatchedSymbolCard } from '@/features/symbols/presentation/MatchedSymbolCard';
 import { colors } from '@/theme/colors';
@@ -47,6 +48,10 @@ export function InterpretationView({
   const { matches, summary, keywordLocale } = interpretation;
   const textLocale = useMemo(() => detectLanguage(text), [text]);
 
+  // Arabic lines are tall, so backgrounds would merge into blocks.
+  const highlightStyle =
+    detectDirection(text) === 'rtl' ? styles.highlight : [styles.highlight, styles.highlightBackground];
+
   function openDictionary(): void {
     router.navigate(routes.dictionary);
   }
@@ -57,7 +62,7 @@ export function InterpretationView({
       <UserText text={text} color="textSecondary" selectable>
         {splitTextAtMatches(text, matches).map((segment, index) =>
           segment.isHighlighted ? (
-            <InlineText key={index} testID="matched-words" style={styles.highlight}>
+            <InlineText key={index} testID="matched-words" style={highlightStyle}>
               {segment.text}
             </InlineText>
           ) : (
@@ -106,4 +111,7 @@ export function InterpretationView({
   );
 }
 
-const styles = StyleSheet.create({ highlight: { color: colors.goldLight, backgroundColor: colors.goldHighlight } });
+const styles = StyleSheet.create({
+  highlight: { color: colors.gold },
+  highlightBackground: { backgroundColor: colors.goldHighlight },
+});

@@ -8,9 +8,11 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { useOpenSession } from '@/core/hooks/useOpenSession';
 import { useQuery } from '@/core/hooks/useQuery';
 import { routes } from '@/core/routes';
 import type { Services } from '@/core/services/ServicesContext';
+import { SessionCard } from '@/features/night-istikhara/presentation/SessionCard';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/layout';
 
@@ -31,6 +33,8 @@ export function HomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const entryCountQuery = useQuery(countEntries);
   const entryCount = entryCountQuery.status === 'ready' ? entryCountQuery.data : 0;
+  const sessionQuery = useOpenSession();
+  const openSession = sessionQuery.status === 'ready' ? sessionQuery.data : null;
   const tileRowStyle = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? styles.tileColumn : styles.tileRow;
 
   return (
@@ -38,11 +42,13 @@ export function HomeScreen(): ReactElement {
       <ScrollView indicatorStyle="white" contentContainerStyle={styles.column}>
         <HomeHero />
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          {openSession && <SessionCard session={openSession} hasWakeUpButton />}
           <Card variant="emphasis">
             <Text variant="heading" isCentered>
               {t('home.prompt')}
             </Text>
             <Button
+              variant={openSession ? 'secondary' : 'primary'}
               icon="create-outline"
               label={t('home.recordDream')}
               onPress={() => router.navigate(routes.newDream)}

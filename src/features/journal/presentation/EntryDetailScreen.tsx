@@ -13,7 +13,7 @@ import { useEntry } from '@/core/hooks/useEntry';
 import { useLocale } from '@/core/hooks/useSettings';
 import { routes } from '@/core/routes';
 import { useServices } from '@/core/services/ServicesContext';
-import { formatDateWithHijri } from '@/i18n/formatDate';
+import { formatDate, formatHijriDate } from '@/i18n/formatDate';
 
 interface EntryDetailScreenProps<Kind extends EntryKind> {
   kind: Kind;
@@ -52,7 +52,7 @@ export function EntryDetailScreen<Kind extends EntryKind>({
       {(entry: EntryOfKind<Kind>) => (
         <Screen
           title={title}
-          subtitle={formatDateWithHijri(entry.entryDate, 'full', locale)}
+          subtitle={`${formatDate(entry.entryDate, 'full', locale)}\n${formatHijriDate(entry.entryDate, locale)}`}
           actions={[
             {
               icon: 'pencil',

@@ -1,0 +1,1 @@
+export { CardComposerScreen as default } from '@/features/share-cards/presentation/CardComposerScreen';

@@ -1,0 +1,1 @@
+export { NightIstikharaScreen as default } from '@/features/night-istikhara/presentation/NightIstikharaScreen';
