@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Card, Divider } from '@/components/Card';
 import { useWrite } from '@/components/feedback/useWrite';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -10,9 +11,7 @@ import { useLocale } from '@/core/hooks/useSettings';
 import { LANGUAGES, LOCALES, type Locale } from '@/core/locale';
 import { useServices } from '@/core/services/ServicesContext';
 import { colors } from '@/theme/colors';
-import { radii, sizes, spacing } from '@/theme/layout';
-
-const LOCALE_ROWS = [LOCALES.slice(0, 2), LOCALES.slice(2)];
+import { sizes, spacing } from '@/theme/layout';
 
 /** Each language is named in itself, so that a user who cannot read the interface still finds theirs. */
 export function LanguagePicker(): ReactElement {
@@ -27,53 +26,43 @@ export function LanguagePicker(): ReactElement {
   }
 
   return (
-    <View role="radiogroup" accessibilityLabel={t('settings.language.title')} style={styles.group}>
-      {LOCALE_ROWS.map((locales) => (
-        <View key={locales.join()} style={styles.row}>
-          {locales.map((locale) => {
-            const isSelected = locale === currentLocale;
-            const { nativeName } = LANGUAGES[locale];
-            return (
-              <Touchable
-                key={locale}
-                role="radio"
-                aria-checked={isSelected}
-                accessibilityLabel={nativeName}
-                accessibilityLanguage={locale}
-                onPress={() => selectLocale(locale)}
-                style={[styles.option, isSelected && styles.selectedOption]}
-              >
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  color={isSelected ? 'gold' : 'borderInput'}
-                />
-                <UserText text={nativeName} color={isSelected ? 'goldLight' : 'text'} />
-              </Touchable>
-            );
-          })}
-        </View>
-      ))}
-    </View>
+    <Card variant="list" role="radiogroup" accessibilityLabel={t('settings.language.title')}>
+      {LOCALES.map((locale, index) => {
+        const isSelected = locale === currentLocale;
+        const { nativeName } = LANGUAGES[locale];
+        return (
+          <Fragment key={locale}>
+            {index > 0 && <Divider />}
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              accessibilityLabel={nativeName}
+              accessibilityLanguage={locale}
+              onPress={() => selectLocale(locale)}
+              style={[styles.option, isSelected && styles.selectedOption]}
+            >
+              <UserText text={nativeName} color={isSelected ? 'goldLight' : 'text'} />
+              <Icon
+                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                color={isSelected ? 'gold' : 'borderInput'}
+                size="iconLarge"
+              />
+            </Touchable>
+          </Fragment>
+        );
+      })}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
-    // Two options share a row until a name needs more than this, and then each takes a row.
-    minWidth: '47%',
     minHeight: sizes.button,
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radii.control,
-    borderWidth: sizes.border,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
   },
-  selectedOption: { borderColor: colors.gold, backgroundColor: colors.goldTint },
+  selectedOption: { backgroundColor: colors.goldTint },
 });

@@ -2,7 +2,7 @@ export const az = {
   title: 'Mənbələr haqqında',
   subtitle: 'Kitablar, üsul və lisenziyalar',
   introduction:
-    'Manamdakı yozumları, tərcümələri və izahları aşağıdakı mənbələr əsasında süni intellekt dil modeli yazıb. Onları nə din alimi, nə də dilin daşıyıcısı yoxlayıb, ona görə də səhvlər ola bilər.',
+    'Manamdakı yozumları, tərcümələri və izahları aşağıdakı mənbələr əsasında süni intellekt dil modeli yazıb. Onları nə din alimi, nə də dilin daşıyıcısı yoxlayıb, ona görə də səhvlər ola bilər. Quran mətni və duanın ərəbcəsi isə birbaşa mənbələrindən götürülüb.',
   opensBrowser: 'Brauzerdə açılır',
   sections: {
     mushaf: 'Müshəf',
@@ -65,7 +65,7 @@ export const az = {
     },
     etiquette: {
       title: 'Yuxunun ədəbləri',
-      text: 'Yaxşı və ya pis yuxudan sonra nə etmək lazım olduğu “Səhih əl-Buxari”dən (6985, 7044) və “Səhih Müslim”dən (2262, 2263) götürülüb.',
+      text: 'Pis yuxudan sonra nə etmək lazım olduğu “Səhih əl-Buxari”dən (7044) və “Səhih Müslim”dən (2262, 2263) götürülüb.',
     },
     licences: {
       title: 'Lisenziyalar',

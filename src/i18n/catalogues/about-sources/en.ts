@@ -2,7 +2,7 @@ export const en = {
   title: 'About sources',
   subtitle: 'Books, method and licences',
   introduction:
-    'The meanings, translations and explanations in Manam were written by an AI language model from the sources below. No scholar or native speaker has reviewed them, so they may contain mistakes.',
+    'The meanings, translations and explanations in Manam were written by an AI language model from the sources below. No scholar or native speaker has reviewed them, so they may contain mistakes. The Quran text and the Arabic supplication are quoted from their sources.',
   opensBrowser: 'Opens in your browser',
   sections: {
     mushaf: 'The Mushaf',
@@ -17,7 +17,7 @@ export const en = {
     },
     letterTable: {
       title: 'The letter table',
-      text: 'The table is not part of the Quran, and no authentic hadith for it is known. Manam summarizes one Arabic table that circulates on popular websites; its age and author are unknown. Sorting its phrases into favourable, neutral and unfavourable was done by the AI model. Tables disagree: a Persian one agrees on 19 of the 28 letters and says the opposite for Dhal, Zay and Dad.',
+      text: 'The table is not part of the Quran, and no authentic hadith for it is known. Manam summarizes one Arabic table that circulates on popular websites; its age and author are unknown. Sorting its phrases into favourable, neutral and unfavourable was done by the AI model. Tables disagree: a Persian one agrees on 19 of the 28 letters and says the opposite for Dhal, Zay and Ḍad.',
     },
     scholars: {
       title: 'Scholars differ',
@@ -65,7 +65,7 @@ export const en = {
     },
     etiquette: {
       title: 'The etiquette of dreams',
-      text: 'What to do after a good or a bad dream is taken from Sahih al-Bukhari 6985 and 7044, and Sahih Muslim 2262 and 2263.',
+      text: 'What to do after a troubling dream is taken from Sahih al-Bukhari 7044 and Sahih Muslim 2262 and 2263.',
     },
     licences: {
       title: 'Licences',

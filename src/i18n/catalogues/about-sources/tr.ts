@@ -2,7 +2,7 @@ export const tr = {
   title: 'Kaynaklar hakkında',
   subtitle: 'Kitaplar, yöntem ve lisanslar',
   introduction:
-    'Manam’daki tabirler, çeviriler ve açıklamalar, aşağıdaki kaynaklardan yola çıkılarak bir yapay zekâ dil modeli tarafından yazılmıştır. Bir âlimin ya da dili ana dili olarak konuşan birinin incelemesinden geçmemiştir; hata içerebilir.',
+    'Manam’daki tabirler, çeviriler ve açıklamalar, aşağıdaki kaynaklardan yola çıkılarak bir yapay zekâ dil modeli tarafından yazılmıştır. Bir âlimin ya da dili ana dili olarak konuşan birinin incelemesinden geçmemiştir; hata içerebilir. Kur’an metni ile duanın Arapçası ise kaynaklarından aktarılmıştır.',
   opensBrowser: 'Tarayıcıda açılır',
   sections: {
     mushaf: 'Mushaf',
@@ -65,7 +65,7 @@ export const tr = {
     },
     etiquette: {
       title: 'Rüya adabı',
-      text: 'Güzel ya da kötü bir rüyadan sonra yapılacaklar Sahîh-i Buhârî 6985 ve 7044 ile Sahîh-i Müslim 2262 ve 2263’ten alınmıştır.',
+      text: 'Kötü bir rüyadan sonra yapılacaklar Sahîh-i Buhârî 7044 ile Sahîh-i Müslim 2262 ve 2263’ten alınmıştır.',
     },
     licences: {
       title: 'Lisanslar',
