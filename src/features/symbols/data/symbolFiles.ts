@@ -16,13 +16,18 @@ export function loadSymbolFiles(): DreamSymbol[][] {
     require('@assets/data/symbols/food/dishes-and-drinks.json'),
     require('@assets/data/symbols/food/fruit-and-vegetables.json'),
     require('@assets/data/symbols/home/house.json'),
+    require('@assets/data/symbols/home/household.json'),
     require('@assets/data/symbols/nature/land-and-water.json'),
+    require('@assets/data/symbols/nature/plants.json'),
     require('@assets/data/symbols/nature/sky.json'),
+    require('@assets/data/symbols/objects/objects.json'),
     require('@assets/data/symbols/people/family.json'),
+    require('@assets/data/symbols/people/roles.json'),
     require('@assets/data/symbols/places/places.json'),
     require('@assets/data/symbols/travel/travel.json'),
     require('@assets/data/symbols/wealth/wealth.json'),
     require('@assets/data/symbols/worship/practice.json'),
+    require('@assets/data/symbols/worship/surahs.json'),
     require('@assets/data/symbols/worship/unseen.json'),
   ];
 }

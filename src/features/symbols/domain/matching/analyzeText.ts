@@ -37,7 +37,7 @@ function analyzeWord(source: string, typedLetters: string, lexicon: Lexicon): An
 function findBestReading(readings: Reading[]): Reading | undefined {
   let best: Reading | undefined;
   for (const reading of readings) {
-    if (best && reading.cost >= best.cost) continue;
+    if (reading.isRuledOut || (best && reading.cost >= best.cost)) continue;
     if (reading.lemma.keywords.some(({ pattern, cue }) => pattern.length === 1 && cue?.role !== 'circumstance')) {
       best = reading;
     }

@@ -9,10 +9,11 @@ export interface KeywordCandidates {
   words: KeywordMatch[][];
 }
 
-/** An ignored noun phrase is an idiom, so it is not inflected: "at the foot of" does not cover "at the feet of". */
+/** An ignored noun phrase is an idiom, so only its last word can be inflected, and only for number: "hot dogs". */
 function fitsPhrase(reading: Reading, position: number, keyword: Keyword, grammar: Grammar): boolean {
   const isIdiom = !keyword.symbol && !keyword.cue && !keyword.isVerb;
-  return (!isIdiom || reading.cost < 1) && grammar.fitsPhrase(reading, position, keyword);
+  const isFinalPlural = position === keyword.pattern.length - 1 && reading.isPlural && !reading.isDefinite;
+  return Boolean(!isIdiom || reading.cost < 1 || isFinalPlural) && grammar.fitsPhrase(reading, position, keyword);
 }
 
 function findPhraseReading(token: Token, keyword: Keyword, position: number, grammar: Grammar): Reading | undefined {
@@ -54,6 +55,7 @@ export function findKeywords(tokens: Token[], grammar: Grammar): KeywordCandidat
     const hasKnownSuccessor = (tokens[index + 1]?.readings.length ?? 0) > 0;
     const hasFillerSuccessor = tokens[index + 1]?.classes.has('phraseFillers');
     for (const reading of token.readings) {
+      if (reading.isRuledOut) continue;
       for (const keyword of reading.lemma.keywords) {
         const match = { keyword, first: index, last: index, reading };
         if (keyword.pattern.length === 1) {

@@ -28,12 +28,16 @@ function hasContext(tokens: Token[], match: KeywordMatch): boolean {
   return !match.keyword.context || hasNearbyPattern(tokens, match, match.keyword.context);
 }
 
-/** Longest first; then a context keyword, a plain keyword, an ignored phrase; then the least inflected. */
-function comparePhrases(left: KeywordMatch, right: KeywordMatch): number {
+/**
+ * Longest first; then a context keyword, a plain keyword, an ignored phrase; then one that starts with a content word,
+ * so that "the prophet Noah" is not "the Prophet"; then the least inflected.
+ */
+function comparePhrases(tokens: Token[], left: KeywordMatch, right: KeywordMatch): number {
   const getPriority = ({ keyword }: KeywordMatch): number => Number(!!keyword.context) + Number(!!keyword.symbol);
   return (
     right.keyword.pattern.length - left.keyword.pattern.length ||
     getPriority(right) - getPriority(left) ||
+    Number(tokens[left.first]?.isFunctionWord) - Number(tokens[right.first]?.isFunctionWord) ||
     left.reading.cost - right.reading.cost ||
     left.first - right.first
   );
@@ -44,7 +48,7 @@ function selectPhrases(tokens: Token[], candidates: KeywordMatch[]): ResolvedSym
   const eligible = candidates.filter((match) => !match.keyword.cue && hasContext(tokens, match));
   if (eligible.length === 0)
     eligible.push(...candidates.filter((match) => match.keyword.symbol && coversText(tokens, match)));
-  for (const match of eligible.sort(comparePhrases)) {
+  for (const match of eligible.sort((left, right) => comparePhrases(tokens, left, right))) {
     if (!phrases.slice(match.first, match.last + 1).some(Boolean)) phrases.fill(match, match.first, match.last + 1);
   }
   return phrases;

@@ -46,6 +46,8 @@ export interface Inflection {
 /** One morphological analysis of a word. */
 export interface Reading extends Inflection {
   lemma: Lemma;
+  /** The previous word rules out this part of speech, so the reading can only be part of a phrase. */
+  isRuledOut?: boolean;
   /** 0 for the dictionary form, about 1 for each affix letter. The reading with the lowest cost is preferred. */
   cost: number;
 }

@@ -26,6 +26,7 @@ const { describeMatches } = createMatcher('ar', {
   imam: { keywords: ['إمام'] },
   bread: { keywords: ['خبز'], cueIds: ['eat', 'receive'] },
   mother: { keywords: ['أم'], category: 'people' },
+  grandmother: { keywords: ['جدة'], category: 'people' },
   father: { keywords: ['أب'], cueIds: ['smile'], category: 'people' },
   'dead-person': { keywords: ['المتوفى'], cueIds: ['smile', 'bestow'], category: 'people' },
   flying: { verbKeywords: ['طار/يطير'], category: 'actions' },
@@ -78,7 +79,8 @@ it.each([
   ['شعر الرجل بالتعب', []],
   ['كان شعري طويلا', ['hair']],
   ['أكان قريبا أم بعيدا', []],
-  ['جاءت أمي', ['mother']],
+  ['جاءت أمي وجدتي', ['mother', 'grandmother']],
+  ['ثم وجدته هناك', []],
   ['وقفت أمام الناس', []],
   ['رأيت وجه الرجل', ['face']],
 ])('settles homographs: %s', expectMatches);

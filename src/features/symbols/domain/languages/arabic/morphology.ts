@@ -82,7 +82,9 @@ function readNoun(
   const lacksLetter =
     stem.kind === 'free' &&
     (typedStem.length < lemma.text.length || (isFeminine && typedLetters !== '' && !text.endsWith('ة')));
-  const cost = prefix.cost + suffixLength + Number(lacksLetter) + (typedStem === lemma.text ? 0 : SPELLING_COST);
+  // So does the ت of a feminine stem, as in a verb: وجدته is "I found it" rather than "and his grandmother".
+  const extraLetterCount = Number(lacksLetter || stem.kind === 'feminine');
+  const cost = prefix.cost + suffixLength + extraLetterCount + (typedStem === lemma.text ? 0 : SPELLING_COST);
   return { lemma, cost, ...prefix.inflection, ...suffix.inflection };
 }
 

@@ -18,6 +18,9 @@ const { describeMatches } = createMatcher('en', {
   rose: { keywords: ['rose'] },
   ring: { keywords: ['ring'], cueIds: ['lose'] },
   wedding: { keywords: ['wedding'] },
+  lover: { keywords: ['person i love'] },
+  prophet: { keywords: ['the prophet'] },
+  noah: { keywords: ['prophet noah'] },
   'wedding-ring': { keywords: ['wedding ring'] },
   ice: { keywords: ['ice'] },
   phone: { keywords: ['phone'] },
@@ -57,7 +60,9 @@ it.each([
 
 it.each([
   ['I lost my wedding ring', ['wedding-ring']],
-  ['I ate an ice cream', []],
+  ['I ate two ice creams', []],
+  ['I met the prophet Noah', ['noah']],
+  ['I met the person I love', ['lover']],
   ['I went to the wedding. Ring and all', ['wedding', 'ring']],
 ])('prefers a phrase to its words: %s', expectMatches);
 

@@ -27,7 +27,9 @@ function isLikelyVerb(verb: Reading, previous: Token): boolean {
 export function reviseReadings(word: AnalyzedWord, previous: Token | undefined): Reading[] {
   const { readings } = word;
   if (!previous || word.isFunctionWord || readings.length === 0) return readings;
-  if (previous.classes.has('verbSignals')) return readings.filter(({ lemma }) => lemma.isVerb);
+  if (previous.classes.has('verbSignals')) {
+    return readings.map((reading) => (reading.lemma.isVerb ? reading : { ...reading, isRuledOut: true }));
+  }
   if (previous.classes.has('nounSignals')) return readings.filter(({ verbForm }) => verbForm !== 'base');
   if (readings.length === 1 || !hasNounReading(word)) return readings;
 

@@ -36,6 +36,7 @@ it.each([
   ['Lap yüksəkdə uçurdum', ['flying']],
   ['Dağların üstündən uçuram', ['flying']],
   ['Uçmağa başladım', ['flying']],
+  ['Çayı uçaraq keçdim', ['river', 'flying']],
   ['Səfərə gedirdim', ['travel']],
 ])('reads a verb in any tense: %s', expectMatches);
 

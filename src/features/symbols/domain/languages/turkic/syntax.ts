@@ -72,7 +72,7 @@ function findSubject(
     ({ cases }) => cases.includes('nominative') || (allowsGenitive && cases.includes('genitive')),
   );
   const unambiguous = candidates.find(({ cases }) => !cases.includes('accusative'));
-  return (unambiguous ?? (cue.role === 'object' ? undefined : candidates[0]))?.mention;
+  return (unambiguous ?? (cue.role === 'object' || person === 'first' ? undefined : candidates[0]))?.mention;
 }
 
 function findObjects(
