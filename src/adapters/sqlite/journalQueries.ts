@@ -67,14 +67,17 @@ export async function countEntries(database: SqlDatabase): Promise<number> {
   return row?.entryCount ?? 0;
 }
 
-export function countSymbols(database: SqlDatabase, since: LocalDate, limit: number): Promise<SymbolCount[]> {
+export function countSymbols(
+  database: SqlDatabase,
+  since: LocalDate | undefined,
+  limit: number,
+): Promise<SymbolCount[]> {
+  // Without a date the count needs no join, and reads only an index.
+  const periodClause = `WHERE interpretation_id IN (
+    SELECT interpretations.id FROM entries JOIN interpretations ON dream_entry_id = entries.id WHERE entry_date >= ?)`;
   return database.query<SymbolCount>(
-    `SELECT symbol_id AS symbolId, count(*) AS dreamCount
-      FROM entries
-      JOIN interpretations ON dream_entry_id = entries.id
-      JOIN matched_symbols ON interpretation_id = interpretations.id
-      WHERE entry_date >= ?
+    `SELECT symbol_id AS symbolId, count(*) AS dreamCount FROM matched_symbols ${since ? periodClause : ''}
       GROUP BY symbol_id ORDER BY dreamCount DESC, min(rank), symbol_id LIMIT ?`,
-    [since, limit],
+    since ? [since, limit] : [limit],
   );
 }

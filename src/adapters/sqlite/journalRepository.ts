@@ -19,7 +19,7 @@ export function createJournalRepository(store: SqlStore, clock: Clock, random: R
     findEntry: (entryId) => store.read((database) => queries.findEntry(database, entryId)),
     listEntries: (query) => store.read((database) => queries.listEntries(database, query)),
     countEntries: () => store.read(queries.countEntries),
-    countSymbols: ({ since = '', limit }) => store.read((database) => queries.countSymbols(database, since, limit)),
+    countSymbols: ({ since, limit }) => store.read((database) => queries.countSymbols(database, since, limit)),
     findOpenSession: () => store.read(queries.findOpenSession),
 
     saveDream: (dream) => runCommand((context) => commands.saveDream(context, dream)),
