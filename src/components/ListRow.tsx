@@ -11,6 +11,7 @@ import { useDirection } from './DirectionView';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 import { UserText } from './UserText';
 
 const ICON_WELL_SIZE = 38;
@@ -43,9 +44,10 @@ export function ListRow({
   accessory,
   ...props
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable {...props} accessibilityLabel={title} accessibilityHint={subtitle ?? userText} style={styles.row}>
-      {icon && (
+      {icon && !isLargeText && (
         <View style={[styles.iconWell, isDestructive && styles.destructiveIconWell]}>
           <Icon name={icon} color={isDestructive ? 'danger' : 'gold'} />
         </View>

@@ -23,6 +23,7 @@ const latinStyles = {
   title: createSerifStyle(28, 32),
   heading: createSerifStyle(23, 28),
   subheading: createSerifStyle(20, 24),
+  prose: createSerifStyle(21, 27),
   bodyLarge: { fontFamily: fontFamilies.sans, fontSize: 17, lineHeight: 27 },
   body: { fontFamily: fontFamilies.sans, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: fontFamilies.sansStrong, fontSize: 15, lineHeight: 22 },
@@ -42,6 +43,7 @@ const arabicStyles: Record<TextVariant, TextStyle> = {
   title: createArabicSerifStyle(28, 46),
   heading: createArabicSerifStyle(23, 40),
   subheading: createArabicSerifStyle(20, 34),
+  prose: createArabicSerifStyle(21, 38),
   bodyLarge: { fontFamily: fontFamilies.arabicSans, fontSize: 17, lineHeight: 31 },
   body: { fontFamily: fontFamilies.arabicSans, fontSize: 15, lineHeight: 27 },
   bodyStrong: { fontFamily: fontFamilies.arabicSansStrong, fontSize: 15, lineHeight: 27 },
@@ -61,4 +63,5 @@ export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   heading: 1.5,
   subheading: 1.6,
+  prose: 1.6,
 };

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +12,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 const DURATION_MS_BY_TONE = { success: 2500, danger: 5000 };
+const FOOTER_CLEARANCE = sizes.button + spacing.xxl;
 
 interface Toast {
   tone: 'success' | 'danger';
@@ -24,7 +26,7 @@ export function useShowToast(): (toast: Toast) => void {
   return useContext(ToastContext);
 }
 
-/** Shows one toast at a time, at the top of the screen, where the keyboard cannot cover it. */
+/** Shows one toast at a time, above the screen's footer and the keyboard. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast>();
@@ -40,12 +42,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <Animated.View
-          entering={transitions.fadeIn}
-          exiting={transitions.fadeOut}
-          style={[styles.anchor, { top: insets.top + spacing.sm }]}
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.anchor, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
         >
-          <View role="alert" style={[styles.toast, { borderColor: colors[toast.tone] }]}>
+          <Animated.View
+            role="alert"
+            entering={transitions.fadeIn}
+            exiting={transitions.fadeOut}
+            style={[styles.toast, { borderColor: colors[toast.tone] }]}
+          >
             <Icon name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color={toast.tone} />
             <View style={styles.labels}>
               <Text variant="bodyStrong">{toast.message}</Text>
@@ -55,8 +61,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
                 </Text>
               ) : null}
             </View>
-          </View>
-        </Animated.View>
+          </Animated.View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );
@@ -73,7 +79,6 @@ const styles = StyleSheet.create({
   toast: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    minHeight: sizes.button + spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

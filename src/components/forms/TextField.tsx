@@ -92,7 +92,7 @@ export function TextField({
         />
         {maxCharacterCount !== undefined && (
           <View style={styles.boxFooter}>
-            <Text variant="caption" color="textMuted" style={styles.flexibleText}>
+            <Text variant="caption" color="textMuted" style={styles.hint}>
               {hint}
             </Text>
             <Text variant="caption" color={error ? 'danger' : 'textMuted'}>
@@ -123,11 +123,13 @@ const styles = StyleSheet.create({
   multilineInput: { paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
   boxFooter: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
+  hint: { flexGrow: 1, flexShrink: 1 },
   flexibleText: { flex: 1 },
   error: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -96,7 +96,7 @@ export function InterpretationView({
         <>
           <Card variant="feature">
             <Overline role="heading">{t('dreams.result.summary')}</Overline>
-            <UserText text={summary} variant="heading" />
+            <UserText text={summary} variant="prose" />
           </Card>
           {matches.map((match) => (
             <MatchedSymbolCard key={match.symbolId} match={match} />

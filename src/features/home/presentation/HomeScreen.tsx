@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -19,10 +19,6 @@ import { sizes, spacing } from '@/theme/layout';
 import { HomeHero } from './HomeHero';
 import { HomeTile } from './HomeTile';
 
-const HERO_OVERLAP = 80;
-/** Above this system text scale, half a screen is too narrow for a tile's longest word. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 function countEntries({ journal }: Services): Promise<number> {
   return journal.countEntries();
 }
@@ -35,7 +31,6 @@ export function HomeScreen(): ReactElement {
   const entryCount = entryCountQuery.status === 'ready' ? entryCountQuery.data : 0;
   const sessionQuery = useOpenSession();
   const openSession = sessionQuery.status === 'ready' ? sessionQuery.data : null;
-  const tileRowStyle = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? styles.tileColumn : styles.tileRow;
 
   return (
     <View style={styles.screen}>
@@ -54,7 +49,7 @@ export function HomeScreen(): ReactElement {
               onPress={() => router.navigate(routes.newDream)}
             />
           </Card>
-          <View style={tileRowStyle}>
+          <View style={styles.tiles}>
             <HomeTile
               artworkName="quranIstikhara"
               title={t('home.quranIstikhara')}
@@ -67,8 +62,6 @@ export function HomeScreen(): ReactElement {
               hint={t('home.dreamsHint')}
               route={routes.newDream}
             />
-          </View>
-          <View style={tileRowStyle}>
             <HomeTile
               artworkName="nightIstikhara"
               title={t('home.nightIstikhara')}
@@ -103,9 +96,9 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
-  content: { marginTop: -HERO_OVERLAP, gap: spacing.md, paddingHorizontal: spacing.gutter },
-  tileRow: { flexDirection: 'row', gap: spacing.md },
-  tileColumn: { gap: spacing.md },
+  // The first card overlaps the water at the foot of the picture, whose height follows the width.
+  content: { marginTop: '-17%', gap: spacing.md, paddingHorizontal: spacing.gutter },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   disclaimer: { paddingHorizontal: spacing.lg },
   statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.scrim },
 });

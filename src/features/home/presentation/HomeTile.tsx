@@ -5,6 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { artwork, type ArtworkName } from '@/theme/artwork';
 import { colors, gradients } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/layout';
@@ -18,12 +19,13 @@ interface HomeTileProps {
 
 export function HomeTile({ artworkName, title, hint, route }: HomeTileProps): ReactElement {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       accessibilityLabel={title}
       accessibilityHint={hint}
       onPress={() => router.navigate(route)}
-      style={styles.tile}
+      style={[styles.tile, isLargeText && styles.fullWidthTile]}
     >
       <View style={styles.pictureFrame}>
         <Image aria-hidden source={artwork[artworkName]} style={styles.picture} />
@@ -42,13 +44,15 @@ export function HomeTile({ artworkName, title, hint, route }: HomeTileProps): Re
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '40%',
     borderRadius: radii.card,
     borderWidth: sizes.border,
     borderColor: colors.borderGold,
     backgroundColor: colors.page,
     overflow: 'hidden',
   },
+  fullWidthTile: { flexBasis: '100%' },
   pictureFrame: { position: 'absolute', width: '100%', aspectRatio: 1 },
   picture: { width: '100%', height: '100%' },
   // The labels start over the faded part of the picture and grow downwards.

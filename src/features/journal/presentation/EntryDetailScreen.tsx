@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/feedback/Dialog';
 import { useShowToast } from '@/components/feedback/Toast';
 import { useWrite } from '@/components/feedback/useWrite';
+import { Notice } from '@/components/Notice';
 import { RecordScreen } from '@/components/screen/QueryScreen';
 import { Screen } from '@/components/screen/Screen';
 import { useGoBack } from '@/components/screen/useGoBack';
@@ -13,7 +14,7 @@ import { useEntry } from '@/core/hooks/useEntry';
 import { useLocale } from '@/core/hooks/useSettings';
 import { routes } from '@/core/routes';
 import { useServices } from '@/core/services/ServicesContext';
-import { formatDate, formatHijriDate } from '@/i18n/formatDate';
+import { formatDateWithHijri } from '@/i18n/formatDate';
 
 interface EntryDetailScreenProps<Kind extends EntryKind> {
   kind: Kind;
@@ -52,7 +53,6 @@ export function EntryDetailScreen<Kind extends EntryKind>({
       {(entry: EntryOfKind<Kind>) => (
         <Screen
           title={title}
-          subtitle={`${formatDate(entry.entryDate, 'full', locale)}\n${formatHijriDate(entry.entryDate, locale)}`}
           actions={[
             {
               icon: 'pencil',
@@ -63,6 +63,7 @@ export function EntryDetailScreen<Kind extends EntryKind>({
           ]}
           footer={renderFooter?.(entry)}
         >
+          <Notice icon="calendar-outline" text={formatDateWithHijri(entry.entryDate, 'full', locale)} />
           {children(entry)}
           {deletion === 'confirming' && (
             <Dialog

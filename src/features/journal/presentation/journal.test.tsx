@@ -113,8 +113,8 @@ describe('timeline', () => {
 
 describe('statistics', () => {
   test.each([
-    ['Last month', 'Snake, 1 dream'],
-    ['Last year', 'Snake, 2 dreams'],
+    ['Past month', 'Snake, 1 dream'],
+    ['Past year', 'Snake, 2 dreams'],
   ])('%s counts "%s"', async (periodName, expectedLabel) => {
     await openJournal('/journal/statistics');
     await pressControl(periodName, 'radio');

@@ -21,7 +21,11 @@ const MAX_EXCERPT_LENGTH = 140;
 const MAX_SUMMARY_LENGTH_BESIDE_TEXT = 130;
 const MAX_SUMMARY_LENGTH_ALONE = 200;
 const MAX_SYMBOL_COUNT = 3;
-const LINE_HEIGHT_RATIOS = { ltr: 1.25, rtl: 1.6 };
+/** Arabic needs taller lines, so it is set smaller to take the same room. */
+const SCRIPT_METRICS = {
+  ltr: { sizeRatio: 1, lineHeightRatio: 1.25 },
+  rtl: { sizeRatio: 0.88, lineHeightRatio: 1.42 },
+};
 
 export interface CardDream {
   text: string;
@@ -47,7 +51,8 @@ interface CardTextProps extends Pick<TextProps, 'variant' | 'numberOfLines'> {
 function CardText({ text, fontSize, color, ...props }: CardTextProps): ReactElement {
   const interfaceDirection = useDirection();
   const direction = detectDirection(text) ?? interfaceDirection;
-  const style: TextStyle = { color, fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIOS[direction] };
+  const { sizeRatio, lineHeightRatio } = SCRIPT_METRICS[direction];
+  const style: TextStyle = { color, fontSize: fontSize * sizeRatio, lineHeight: fontSize * lineHeightRatio };
   return (
     <DirectionView direction={direction} style={styles.text}>
       <Text {...props} isCentered allowFontScaling={false} style={style}>
