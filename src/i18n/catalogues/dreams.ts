@@ -44,7 +44,7 @@ export const dreams = defineCatalogue({
     },
     sunnah: {
       title: 'After a troubling dream',
-      reassurance: 'The Prophet ﷺ taught what to do, and said that it will not harm you.',
+      reassurance: 'The Prophet ﷺ taught what to do, and said that the dream will not harm you.',
       seekRefuge: 'Seek refuge in Allah from Satan and from the dream.',
       blow: 'Blow lightly to your left three times.',
       turnOver: 'Turn onto your other side, or rise and pray.',
@@ -67,7 +67,7 @@ export const dreams = defineCatalogue({
     },
     result: {
       title: 'Tabir',
-      summary: 'Özetle',
+      summary: 'Özet',
       editText: 'Metni düzenle',
       noMatch: 'Bilinen bir sembol bulunamadı',
       noMatchHint:
@@ -122,9 +122,9 @@ export const dreams = defineCatalogue({
       title: 'Yozum',
       summary: 'Qısaca',
       editText: 'Mətnə düzəliş et',
-      noMatch: 'Tanış rəmz tapılmadı',
+      noMatch: 'Məlum rəmz tapılmadı',
       noMatchHint:
-        'Gördüklərinizi adı ilə yazmağa çalışın: insanlar, heyvanlar, yerlər, əşyalar. Yuxunu elə belə də saxlaya bilərsiniz.',
+        'Gördüklərinizi bir-bir yazmağa çalışın: insanlar, heyvanlar, yerlər, əşyalar. Yuxunu elə belə də saxlaya bilərsiniz.',
       browseDictionary: 'Yuxu lüğətinə bax',
     },
     detail: {
@@ -167,7 +167,7 @@ export const dreams = defineCatalogue({
       mood: 'بماذا شعرت؟',
       date: 'تاريخ الرؤيا',
       today: 'اليوم، {{date}}',
-      linkToSession: 'ربطها باستخارتي',
+      linkToSession: 'ربط الرؤيا باستخارتي',
       interpret: 'فسّر الرؤيا',
     },
     result: {
@@ -191,7 +191,7 @@ export const dreams = defineCatalogue({
         en: 'يبدو أن هذه الرؤيا مكتوبة بالإنجليزية.',
         ar: 'يبدو أن هذه الرؤيا مكتوبة بالعربية.',
       },
-      action: { tr: 'فسّرها نصًا تركيًا', az: 'فسّرها نصًا أذربيجانيًا', en: 'فسّرها نصًا إنجليزيًا', ar: 'فسّرها نصًا عربيًا' },
+      action: { tr: 'فسّر النص التركي', az: 'فسّر النص الأذربيجاني', en: 'فسّر النص الإنجليزي', ar: 'فسّر النص العربي' },
     },
     sunnah: {
       title: 'إذا رأيت ما تكره',

@@ -20,7 +20,7 @@ export const home = defineCatalogue({
   },
   tr: {
     prompt: 'Bu gece rüyanızda ne gördünüz?',
-    recordDream: 'Rüyanı yaz',
+    recordDream: 'Rüya yaz',
     settings: 'Ayarlar',
     quranIstikhara: 'Kur’an ile İstihare',
     quranIstikharaHint: 'Bir karardan önce',
@@ -63,7 +63,7 @@ export const home = defineCatalogue({
     nightIstikhara: 'استخارة الليل',
     nightIstikharaHint: 'صلِّ ثم نم',
     journal: 'اليوميات',
-    journalHint: 'على هاتفك وحده',
+    journalHint: 'على هاتفك فقط',
     entryCount_zero: 'لا تدوينات',
     entryCount_one: 'تدوينة واحدة',
     entryCount_two: 'تدوينتان',
@@ -71,6 +71,6 @@ export const home = defineCatalogue({
     entryCount_many: '{{count, numeral}} تدوينة',
     entryCount_other: '{{count, numeral}} تدوينة',
     dictionary: 'معجم الرموز',
-    dictionaryHint: 'كل تأويل بكتابه وصفحته',
+    dictionaryHint: 'كل تأويل مع مصدره وصفحته',
   },
 });

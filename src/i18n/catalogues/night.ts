@@ -43,7 +43,7 @@ export const night = defineCatalogue({
     noDream: 'I had no dream',
     noDreamTitle: 'No dream is needed',
     noDreamMessage:
-      'Istikhara is complete with the prayer, and a dream is no verdict. Take advice, go ahead with what is made easy, and trust in Allah.',
+      'Istikhara is complete with the prayer and supplication; a dream is not a verdict. Take advice, go ahead with what is made easy, and trust in Allah.',
     close: 'Close istikhara',
     keepOpen: 'Keep it open',
     closed: 'Istikhara closed',
@@ -55,7 +55,7 @@ export const night = defineCatalogue({
     progress: 'Tamamlanan adım: {{completed, numeral}} / {{total, numeral}}',
     markDone: 'Tamamlandı: {{step}}',
     matterPlaceholder: 'Neye karar vereceksiniz? (isteğe bağlı)',
-    nameMatter: 'İşinizi burada anın',
+    nameMatter: 'Burada konunuzu söyleyin',
     steps: {
       ablution: {
         title: 'Abdest',
@@ -78,7 +78,7 @@ export const night = defineCatalogue({
       intention: {
         title: 'Niyet',
         subtitle: 'İşi Allah’a bırakın ve dinlenin',
-        body: 'Allah’ın sizin için seçtiğine razı olmaya niyet edin. İstihare mubah işler için yapılır; güvendiğiniz kişilerle istişare etmeyi de ihmal etmeyin. Ardından uyumak sonraki dönemlerin âdetidir; rüya görüleceği vaat edilmemiştir.',
+        body: 'Allah’ın sizin için seçtiğine razı olmaya niyet edin. İstihare mubah işler için yapılır; güvendiğiniz kişilerle istişare etmeyi de ihmal etmeyin. İstihareye yatmak sonradan yerleşmiş bir âdettir; rüya görüleceği vaat edilmemiştir.',
         reference: 'Âl-i İmrân sûresi, 159; İbn Hacer, Fethu’l-Bârî; İbn Âbidîn, Reddü’l-Muhtâr',
       },
     },
@@ -103,8 +103,8 @@ export const night = defineCatalogue({
     title: 'Gecə istixarəsi',
     progress: 'Tamamlanan addım: {{completed, numeral}} / {{total, numeral}}',
     markDone: 'Tamamlandı: {{step}}',
-    matterPlaceholder: 'Nə barədə qərar verəcəksiniz? (istəyə bağlı)',
-    nameMatter: 'İşinizi burada dilə gətirin',
+    matterPlaceholder: 'Nə barədə qərar verəcəksiniz? (istəyə görə)',
+    nameMatter: 'Burada məsələnizi deyin',
     steps: {
       ablution: {
         title: 'Dəstəmaz',
@@ -127,8 +127,8 @@ export const night = defineCatalogue({
       intention: {
         title: 'Niyyət',
         subtitle: 'İşi Allaha tapşırın və dincəlin',
-        body: 'Allahın sizin üçün seçdiyinə razı olmağa niyyət edin. İstixarə mübah işlər üçündür; etibar etdiyiniz adamlarla məsləhətləşməyi də unutmayın. Ardınca yatmaq sonradan yaranmış adətdir, yuxu görüləcəyi vəd olunmayıb.',
-        reference: 'Ali-İmran surəsi, 159; İbn Həcər, Fəthul-Bari; İbn Abidin, Rəddul-Muhtar',
+        body: 'Allahın sizin üçün seçdiyinə razı olmağa niyyət edin. İstixarə mübah işlər üçündür; etibar etdiyiniz adamlarla məsləhətləşməyi də unutmayın. Namazdan sonra yatmaq sonradan yaranmış adətdir, yuxu görüləcəyi vəd olunmayıb.',
+        reference: 'Ali-İmran surəsi, 159; İbn Həcər, Fəthül-bari; İbn Abidin, Rəddül-muhtar',
       },
     },
     supplicationAlone: 'Namaz qıla bilmirsinizsə, təkcə duanı oxuya bilərsiniz (Nəvəvi, əl-Əzkar).',
@@ -176,7 +176,7 @@ export const night = defineCatalogue({
       intention: {
         title: 'النية',
         subtitle: 'فوّض أمرك إلى الله ثم نم',
-        body: 'انوِ الرضا بما يختاره الله لك. والاستخارة تكون في الأمور المباحة، وتقترن باستشارة من تثق به. أما النوم بعدها فعادة متأخرة، ولم يرد وعد برؤيا.',
+        body: 'انوِ الرضا بما يختاره الله لك. والاستخارة تكون في الأمور المباحة، وتقترن باستشارة من تثق به. أما النوم بعدها فعادة ظهرت لاحقًا، ولم يرد وعد برؤيا.',
         reference: 'سورة آل عمران، الآية ١٥٩؛ ابن حجر، فتح الباري؛ ابن عابدين، رد المحتار',
       },
     },

@@ -15,15 +15,15 @@ export const notes = defineCatalogue({
     title: 'Başlık',
     titlePlaceholder: 'İsteğe bağlı',
     body: 'Notunuz',
-    bodyPlaceholder: 'Bir düşünce, bir dua, şükredilecek bir şey…',
+    bodyPlaceholder: 'Bir düşünce, bir dua, şükrettiğiniz bir nimet…',
   },
   az: {
     newTitle: 'Yeni qeyd',
     editTitle: 'Qeydə düzəliş',
     title: 'Başlıq',
-    titlePlaceholder: 'İstəyə bağlı',
+    titlePlaceholder: 'İstəyə görə',
     body: 'Qeydiniz',
-    bodyPlaceholder: 'Bir fikir, bir dua, şükür etməli bir şey…',
+    bodyPlaceholder: 'Bir fikir, bir dua, şükür etdiyiniz bir nemət…',
   },
   ar: {
     newTitle: 'خاطرة جديدة',

@@ -69,7 +69,7 @@ export const quran = defineCatalogue({
         'Mümkünse abdest alın ve bir an durup sakinleşin. Tek bir konuya niyet edin; bu sözlerle ya da içinizden geldiği gibi dua edin.',
       matter: 'Konunuz (isteğe bağlı)',
       matterPlaceholder: 'Neye karar vereceksiniz?',
-      aboutMethod: 'Bu usul hakkında',
+      aboutMethod: 'Bu yöntem hakkında',
       aboutMethodHint: 'Kaynağı ve âlimlerin farklı görüşleri',
       next: 'Devam et',
     },
@@ -89,7 +89,7 @@ export const quran = defineCatalogue({
       occurrences_one: 'Allah lafzı bir kez geçiyor.',
       occurrences_other: 'Allah lafzı {{count, numeral}} kez geçiyor.',
       skipped:
-        'Açtığınız {{openedPage, numeral}}. sayfada Allah lafzı geçmiyor. Sayım, lafzın geçtiği ilk sayfa olan {{page, numeral}}. sayfada yapıldı.',
+        'Açtığınız {{openedPage, numeral}}. sayfada Allah lafzı geçmiyor. Bu yüzden lafzın geçtiği ilk sayfaya, {{page, numeral}}. sayfaya geçtik.',
       next: 'Harfi bul',
     },
     line: {
@@ -119,16 +119,16 @@ export const quran = defineCatalogue({
       label: 'Niyyətiniz',
       text: 'İlahi, Sən bilirsən, mən bilmirəm. Bu işdə mənə xeyirli yolu göstər və qəlbimi ondan razı sal.',
       guidance:
-        'İmkan varsa, dəstəmaz alın və fikrinizi cəmləyin. Bir məsələni niyyət edib bu sözlərlə və ya ürəyinizdən keçdiyi kimi dua edin.',
+        'İmkan varsa, dəstəmaz alın və fikrinizi cəmləyin. Bir məsələ üçün niyyət edib bu sözlərlə və ya ürəyinizdən keçdiyi kimi dua edin.',
       matter: 'Məsələniz (istəyə görə)',
-      matterPlaceholder: 'Nə barədə qərar verirsiniz?',
+      matterPlaceholder: 'Nə barədə qərar verəcəksiniz?',
       aboutMethod: 'Bu üsul haqqında',
       aboutMethodHint: 'Mənşəyi və alimlərin müxtəlif rəyləri',
       next: 'Davam et',
     },
     open: {
       title: 'Səhifə açın',
-      guidance: '«Bismillah» deyib Quranı açın.',
+      guidance: '“Bismillah” deyib Quranı açın.',
       random: 'Təsadüfi səhifə aç',
       pageLabel: 'Və ya səhifənin nömrəsini yazın',
       pagePlaceholder: '{{first, numeral}} ilə {{last, numeral}} arası',
@@ -142,7 +142,7 @@ export const quran = defineCatalogue({
       occurrences_one: 'Allahın adı bir dəfə çəkilir.',
       occurrences_other: 'Allahın adı {{count, numeral}} dəfə çəkilir.',
       skipped:
-        'Açdığınız səhifədə ({{openedPage, numeral}}) Allahın adı çəkilmir. Ona görə adın olduğu növbəti səhifədə ({{page, numeral}}) saydıq.',
+        'Açdığınız səhifədə ({{openedPage, numeral}}) Allahın adı çəkilmir. Ona görə bu adın çəkildiyi ilk səhifədə ({{page, numeral}}) saydıq.',
       next: 'Hərfi tap',
     },
     line: {
@@ -152,7 +152,7 @@ export const quran = defineCatalogue({
       references: {
         verse: '{{surahName}} surəsi, ayə {{verse, numeral}}',
         header: 'Bu sətir {{surahName}} surəsinin başlığıdır',
-        basmala: 'Bu sətir {{surahName}} surəsinin «Bismillah»ıdır',
+        basmala: 'Bu sətir {{surahName}} surəsinin bismillahıdır',
       },
       derivation: 'Say {{allahCount, numeral}} olduğuna görə yuxarıdan {{lineNumber, numeral}} nömrəli sətrə baxırıq.',
       wrappedDerivation:
@@ -164,7 +164,7 @@ export const quran = defineCatalogue({
   ar: {
     step: 'الخطوة {{completed, numeral}} من {{total, numeral}}',
     page: 'الصفحة {{page, numeral}}',
-    edition: 'مصحف المدينة، طبعة ١٤٠٥ هـ',
+    edition: 'مصحف المدينة، طبعة ١٤٠٥هـ',
     showPage: 'اعرض الصفحة',
     hidePage: 'أخفِ الصفحة',
     intention: {
@@ -181,11 +181,11 @@ export const quran = defineCatalogue({
     open: {
       title: 'افتح صفحة',
       guidance: 'سمِّ الله وافتح المصحف.',
-      random: 'افتح دون تعيين',
+      random: 'افتح عشوائيًا',
       pageLabel: 'أو اكتب رقم الصفحة',
       pagePlaceholder: 'من {{first, numeral}} إلى {{last, numeral}}',
       invalidPage: 'اكتب عددًا صحيحًا من {{first, numeral}} إلى {{last, numeral}}.',
-      editionNotice: 'الصفحات موافقة لمصحف المدينة، طبعة ١٤٠٥ هـ. وقد تختلف الأسطر في الطبعات الأخرى.',
+      editionNotice: 'الصفحات موافقة لمصحف المدينة، طبعة ١٤٠٥هـ. وقد تختلف الأسطر في الطبعات الأخرى.',
       next: 'افتح هذه الصفحة',
     },
     count: {
@@ -198,7 +198,7 @@ export const quran = defineCatalogue({
       occurrences_other: 'ورد لفظ الجلالة {{count, numeral}} مرة.',
       skipped:
         'فتحت الصفحة {{openedPage, numeral}} وليس فيها لفظ الجلالة، فكان العدّ في الصفحة {{page, numeral}}، وهي أول صفحة بعدها ورد فيها.',
-      next: 'ابحث عن الحرف',
+      next: 'استخرج الحرف',
     },
     line: {
       title: 'السطر',

@@ -21,7 +21,7 @@ export const quranResult = defineCatalogue({
     letter: '{{letterName}} harfi',
     figures: { page: 'Sayfa', allahCount: 'Sayı', lineNumber: 'Satır' },
     unfavourableAdvice:
-      'Endişe etmeyin; bir harf hiçbir şeyi belirlemez. Acele etmeyin, istihare namazı kılın ve güvendiğiniz kişilerle istişare edin.',
+      'Endişelenmeyin; bir harf hiçbir şeyi belirlemez. Acele etmeyin, istihare namazı kılın ve güvendiğiniz kişilerle istişare edin.',
     openPrayerGuide: 'İstihare namazı',
     save: 'Günlüğe kaydet',
     discard: {
@@ -39,8 +39,8 @@ export const quranResult = defineCatalogue({
     openPrayerGuide: 'İstixarə namazı',
     save: 'Gündəliyə yaz',
     discard: {
-      title: 'Saxlamadan bitirirsiniz?',
-      message: 'Yazdığınız məsələ və bu nəticə yadda qalmayacaq.',
+      title: 'Saxlamadan bitirilsin?',
+      message: 'Yazdığınız məsələ və bu nəticə yadda saxlanmayacaq.',
       confirm: 'Saxlamadan bitir',
     },
   },
@@ -48,7 +48,7 @@ export const quranResult = defineCatalogue({
     title: 'استخارتك',
     letter: 'حرف {{letterName}}',
     figures: { page: 'الصفحة', allahCount: 'العدد', lineNumber: 'السطر' },
-    unfavourableAdvice: 'لا تقلق، فالحرف لا يقضي بشيء. تمهّل، وصلِّ صلاة الاستخارة، واستشر من تثق بهم.',
+    unfavourableAdvice: 'لا تقلق، فالحرف لا يقضي بشيء. تمهّل، وصلِّ صلاة الاستخارة، واستشر من تثق به.',
     openPrayerGuide: 'صلاة الاستخارة',
     save: 'احفظ في اليوميات',
     discard: {

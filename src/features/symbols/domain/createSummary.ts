@@ -11,8 +11,7 @@ export interface SummaryTopic {
 
 /** Noun phrases that fit any slot unchanged, so no template attaches a suffix or needs number or gender agreement. */
 interface Slots {
-  name: string;
-  /** The condition of the conditional meaning, otherwise `name`. */
+  /** The condition of the conditional meaning, otherwise the symbol's `nameInSentence`. */
   subject: string;
   meaning: string;
 }
@@ -21,7 +20,6 @@ type Variants<Parameters extends Slots[]> = ((...slots: Parameters) => string)[]
 
 interface SummaryTemplates {
   opening: Variants<[Slots]>;
-  conditionalOpening: Variants<[Slots]>;
   second: Variants<[Slots]>;
   secondAndThird: Variants<[Slots, Slots]>;
 }
@@ -29,86 +27,63 @@ interface SummaryTemplates {
 const TEMPLATES: Localized<SummaryTemplates> = {
   en: {
     opening: [
-      (a) => `Your dream centres on ${a.name}, which the books read as ${a.meaning}.`,
-      (a) => `The main sign in your dream is ${a.name}, which the books read as ${a.meaning}.`,
-    ],
-    conditionalOpening: [
-      (a) => `Your dream centres on ${a.name}, and the books read ${a.subject} as ${a.meaning}.`,
-      (a) => `The main sign in your dream is ${a.name}. The books read ${a.subject} as ${a.meaning}.`,
+      (a) => `Your dream centres on ${a.subject}, which the books read as ${a.meaning}.`,
+      (a) => `What stands out in your dream is ${a.subject}, which the books read as ${a.meaning}.`,
     ],
     second: [
-      (b) => `They also take ${b.subject} to stand for ${b.meaning}.`,
-      (b) => `Alongside this, they interpret ${b.subject} as ${b.meaning}.`,
+      (b) => `They take ${b.subject} to stand for ${b.meaning}.`,
+      (b) => `They also interpret ${b.subject} as ${b.meaning}.`,
     ],
     secondAndThird: [
-      (b, c) => `They take ${b.subject} to stand for ${b.meaning}, and ${c.subject} for ${c.meaning}.`,
-      (b, c) => `They also interpret ${b.subject} as ${b.meaning}, and ${c.subject} as ${c.meaning}.`,
+      (b, c) => `They see ${b.subject} as ${b.meaning}, and ${c.subject} as ${c.meaning}.`,
+      (b, c) => `They interpret ${b.subject} as ${b.meaning}, and ${c.subject} as ${c.meaning}.`,
     ],
   },
   tr: {
     opening: [
-      (a) => `Rüyanızın merkezinde ${a.name} var; bu, kitaplarda ${a.meaning} olarak yorumlanır.`,
-      (a) => `Rüyanızda öne çıkan ${a.name}, kitaplarda ${a.meaning} olarak yorumlanır.`,
-    ],
-    conditionalOpening: [
-      (a) => `Rüyanızın merkezinde ${a.name} var. Kitaplarda ${a.subject}, ${a.meaning} olarak yorumlanır.`,
-      (a) => `Rüyanızda ${a.name} öne çıkıyor. Kitaplara göre ${a.subject}, ${a.meaning} olarak yorumlanır.`,
+      (a) => `Rüyanızda ${a.subject} öne çıkıyor; kitaplar bunu ${a.meaning} olarak yorumlar.`,
+      (a) => `Rüyanızda ${a.subject} dikkat çekiyor; kitaplar bunu ${a.meaning} olarak yorumlar.`,
     ],
     second: [
-      (b) => `${b.subject} ise ${b.meaning} anlamına gelir.`,
-      (b) => `Bunun yanında ${b.subject}, ${b.meaning} olarak tabir edilir.`,
+      (b) => `${b.subject} ise ${b.meaning} olarak tabir edilir.`,
+      (b) => `Ayrıca ${b.subject}, ${b.meaning} olarak tabir edilir.`,
     ],
     secondAndThird: [
-      (b, c) => `${b.subject}, ${b.meaning} anlamına gelir; ${c.subject} ise ${c.meaning} olarak tabir edilir.`,
-      (b, c) =>
-        `Ayrıca ${b.subject}, ${b.meaning} olarak tabir edilir. Son olarak ${c.subject}, ${c.meaning} anlamına gelir.`,
+      (b, c) => `${b.subject}, ${b.meaning}; ${c.subject} ise ${c.meaning} olarak tabir edilir.`,
+      (b, c) => `Ayrıca ${b.subject}, ${b.meaning}; ${c.subject} ise ${c.meaning} olarak tabir edilir.`,
     ],
   },
   az: {
     opening: [
-      (a) => `Yuxunuzun mərkəzində ${a.name} dayanır; bu, kitablarda ${a.meaning} kimi yozulur.`,
-      (a) => `Yuxunuzda önə çıxan ${a.name} kitablarda ${a.meaning} kimi yozulur.`,
-    ],
-    conditionalOpening: [
-      (a) => `Yuxunuzun mərkəzində ${a.name} dayanır. Kitablarda ${a.subject} ${a.meaning} kimi yozulur.`,
-      (a) => `Yuxunuzda ${a.name} önə çıxır. Kitablara görə, ${a.subject} ${a.meaning} kimi yozulur.`,
+      (a) => `Yuxunuzda ${a.subject} diqqəti çəkir; kitablar bunu ${a.meaning} kimi yozur.`,
+      (a) => `Yuxunuzda ${a.subject} önə çıxır; kitablar bunu ${a.meaning} kimi yozur.`,
     ],
     second: [
-      (b) => `${b.subject} isə ${b.meaning} mənasını verir.`,
-      (b) => `Bununla yanaşı, ${b.subject} ${b.meaning} kimi şərh olunur.`,
+      (b) => `${b.subject} isə ${b.meaning} kimi yozulur.`,
+      (b) => `Bundan başqa, ${b.subject} ${b.meaning} kimi yozulur.`,
     ],
     secondAndThird: [
-      (b, c) => `${b.subject} ${b.meaning} mənasını verir, ${c.subject} isə ${c.meaning} kimi şərh olunur.`,
-      (b, c) =>
-        `Bundan başqa, ${b.subject} ${b.meaning} kimi şərh olunur. ${capitalizeText(c.subject, 'az')} isə ${c.meaning} deməkdir.`,
+      (b, c) => `${b.subject} ${b.meaning} kimi, ${c.subject} isə ${c.meaning} kimi yozulur.`,
+      (b, c) => `${b.subject} ${b.meaning} kimi, ${c.subject} isə ${c.meaning} kimi şərh olunur.`,
     ],
   },
   ar: {
     opening: [
-      (a) => `يدور حلمك حول ${a.name}، وفي ذلك عند المعبّرين دلالة على ${a.meaning}.`,
-      (a) => `يتمثّل أبرز ما في حلمك في ${a.name}، وفي ذلك دلالة على ${a.meaning}.`,
+      (a) => `تدور رؤياك حول ${a.subject}، وفي ذلك عند المعبّرين دلالة على ${a.meaning}.`,
+      (a) => `تدور رؤياك حول ${a.subject}، ويرى المعبّرون في ذلك دلالة على ${a.meaning}.`,
     ],
-    conditionalOpening: [
-      (a) => `يدور حلمك حول ${a.name}، وفي ${a.subject} دلالة على ${a.meaning}.`,
-      (a) => `يدور حلمك حول ${a.name}، ويرى المعبّرون في ${a.subject} دلالة على ${a.meaning}.`,
-    ],
-    second: [
-      (b) => `وفي ${b.subject} إشارة إلى ${b.meaning}.`,
-      (b) => `كما أن في ${b.subject} إشارة إلى ${b.meaning}.`,
-    ],
+    second: [(b) => `وفي ${b.subject} إشارة إلى ${b.meaning}.`, (b) => `ويرون في ${b.subject} إشارة إلى ${b.meaning}.`],
     secondAndThird: [
       (b, c) => `وفي ${b.subject} إشارة إلى ${b.meaning}، وفي ${c.subject} علامة على ${c.meaning}.`,
-      (b, c) => `كما أن في ${b.subject} إشارة إلى ${b.meaning}، وفي ${c.subject} ما يدل على ${c.meaning}.`,
+      (b, c) => `ويرون في ${b.subject} إشارة إلى ${b.meaning}، وفي ${c.subject} علامة على ${c.meaning}.`,
     ],
   },
 };
 
 function createSlots({ symbol, cueId }: SummaryTopic, locale: Locale): Slots {
-  const name = symbol.nameInSentence[locale];
   const conditional = symbol.conditionalMeanings?.find((meaning) => meaning.cueId === cueId);
   return {
-    name,
-    subject: conditional?.condition[locale] ?? name,
+    subject: (conditional?.condition ?? symbol.nameInSentence)[locale],
     meaning: (conditional?.text ?? symbol.summaryText)[locale],
   };
 }
@@ -123,8 +98,7 @@ export function createSummary(topics: SummaryTopic[], locale: Locale): string {
   const [first, second, third] = topics.slice(0, 3).map((topic) => createSlots(topic, locale));
   if (!first) return '';
   const templates = TEMPLATES[locale];
-  const openings = first.subject === first.name ? templates.opening : templates.conditionalOpening;
-  const sentences = [chooseVariant(openings, topics[0])?.(first)];
+  const sentences = [chooseVariant(templates.opening, topics[0])?.(first)];
   if (second && third) sentences.push(chooseVariant(templates.secondAndThird, topics[1])?.(second, third));
   else if (second) sentences.push(chooseVariant(templates.second, topics[1])?.(second));
   return sentences.map((sentence = '') => capitalizeText(sentence, locale)).join(' ');

@@ -8,7 +8,7 @@ export const az = {
     mushaf: 'Müshəf',
     dreamBooks: 'Yuxu kitabları',
     sunnah: 'Namaz və sünnə',
-    fontsAndIcons: 'Şriftlər və nişanlar',
+    fontsAndIcons: 'Şriftlər və ikonlar',
   },
   topics: {
     method: {
@@ -17,7 +17,7 @@ export const az = {
     },
     letterTable: {
       title: 'Hərf cədvəli',
-      text: 'Cədvəl Quranın hissəsi deyil və onun barəsində səhih hədis məlum deyil. Manam məşhur saytlarda yayılmış ərəbcə bir cədvəlin xülasəsini verir; onun nə yaşı, nə də müəllifi bəllidir. İfadələri “xeyirli”, “orta” və “məsləhət deyil” qruplarına süni intellekt modeli bölüb. Cədvəllər üst-üstə düşmür: farsca bir cədvəl 28 hərfdən 19-da eyni nəticəni verir, zəl, zə və dad hərflərində isə əksini deyir.',
+      text: 'Cədvəl Quranın hissəsi deyil və onun barəsində səhih hədis məlum deyil. Manam məşhur saytlarda yayılmış ərəbcə bir cədvəlin xülasəsini verir; onun nə vaxt və kim tərəfindən yazıldığı bəlli deyil. İfadələri “xeyirli”, “orta” və “məsləhət deyil” qruplarına süni intellekt modeli bölüb. Cədvəllər üst-üstə düşmür: farsca bir cədvəl 28 hərfdən 19-da eyni nəticəni verir, zəl, zə və dad hərflərində isə əksini deyir.',
     },
     scholars: {
       title: 'Alimlərin rəyi fərqlidir',
@@ -25,7 +25,7 @@ export const az = {
     },
     edition: {
       title: 'Nəşr',
-      text: 'Səhifə və sətirlər Mədinə müshəfinin hicri 1405-ci il çapına uyğundur. Başqa çaplarda sətirlər ayrı yerdə bitir, buna görə sizdəki nüsxədə başqa hərf çıxa bilər.',
+      text: 'Səhifə və sətirlər Mədinə Müshəfinin hicri 1405-ci il çapına uyğundur. Başqa çaplarda sətirlər ayrı yerdə bitir, buna görə sizdəki nüsxədə başqa hərf çıxa bilər.',
     },
     quranText: {
       title: 'Mətn',
@@ -49,7 +49,7 @@ export const az = {
     },
     meanings: {
       title: 'Yozumlar seçmədir',
-      text: 'Hər yozum göstərilən səhifənin süni intellekt modelinin yazdığı qısa məzmunudur. Kitablarda yozum qat-qat çoxdur. Ölüm və ya ağır xəstəlik xəbəri verən, həyat yoldaşını və ya qohumu günahlandıran, habelə qullara, məzhəblərə, xalqlara və cinsi münasibətə aid yozumlar daxil edilməyib. Müasir anlayış klassik qarşılığına görə yozulur və həmin qarşılıq göstərilir.',
+      text: 'Hər yozum göstərilən səhifənin qısa məzmunudur və onu süni intellekt modeli yazıb. Kitablarda yozum qat-qat çoxdur. Ölüm və ya ağır xəstəlik xəbəri verən, həyat yoldaşını və ya qohumu günahlandıran, habelə qullara, məzhəblərə, xalqlara və cinsi münasibətə aid yozumlar daxil edilməyib. Müasir anlayış klassik qarşılığına görə yozulur və həmin qarşılıq göstərilir.',
     },
     corpus: {
       title: 'Rəqəmsal mətnlər',
@@ -57,19 +57,19 @@ export const az = {
     },
     prayer: {
       title: 'İstixarə namazı',
-      text: 'İki rükət namaz və dua “Səhih əl-Buxari”dən (1166), tövsiyə olunan surələr Nəvəvinin “əl-Əzkar” əsərindən götürülüb. Dəstəmaz Maidə surəsinin 6-cı ayəsinə və Buxariyə (164) əsaslanır. İstixarə icazəli işlər üçündür və məsləhətləşmə ilə yanaşı edilir (İbn Həcər, “Fəthül-bari”; Ali-İmran, 159).',
+      text: 'İki rükət namaz və dua “Səhih əl-Buxari”dən (1166), tövsiyə olunan surələr Nəvəvinin “əl-Əzkar” əsərindən götürülüb. Dəstəmaz Maidə surəsinin 6-cı ayəsinə və Buxariyə (164) əsaslanır. İstixarə mübah işlər üçündür və məsləhətləşmə ilə yanaşı edilir (İbn Həcər, “Fəthül-bari”; Ali-İmran surəsi, 159).',
     },
     sleep: {
       title: 'Yuxu vəd olunmur',
-      text: 'Hədisdə yuxudan danışılmır. Namazdan sonra yatmaq sonralar yaranmış adətdir (İbn Abidin, “Rəddül-muhtar”). Manam gördüyünüz yuxudan niyyətiniz barədə hökm çıxarmır.',
+      text: 'Hədisdə yuxudan danışılmır. Namazdan sonra yatmaq sonralar yaranmış adətdir (İbn Abidin, “Rəddül-muhtar”). Manam gördüyünüz yuxudan məsələniz barədə hökm çıxarmır.',
     },
     etiquette: {
-      title: 'Yuxunun ədəbləri',
+      title: 'Yuxu ilə bağlı ədəblər',
       text: 'Pis yuxudan sonra nə etmək lazım olduğu “Səhih əl-Buxari”dən (7044) və “Səhih Müslim”dən (2262, 2263) götürülüb.',
     },
     licences: {
       title: 'Lisenziyalar',
-      text: 'Şriftlər SIL Open Font License 1.1, Ionicons nişanları isə MIT lisenziyası ilə işlədilir.',
+      text: 'Şriftlər SIL Open Font License 1.1, Ionicons ikonları isə MIT lisenziyası ilə işlədilir.',
     },
   },
 };

@@ -17,7 +17,7 @@ export const en = {
     },
     letterTable: {
       title: 'The letter table',
-      text: 'The table is not part of the Quran, and no authentic hadith for it is known. Manam summarizes one Arabic table that circulates on popular websites; its age and author are unknown. Sorting its phrases into favourable, neutral and unfavourable was done by the AI model. Tables disagree: a Persian one agrees on 19 of the 28 letters and says the opposite for Dhal, Zay and Ḍad.',
+      text: 'The table is not part of the Quran, and no authentic hadith for it is known. Manam summarises one Arabic table that circulates on popular websites; its age and author are unknown. The AI model sorted its phrases into favourable, neutral and unfavourable. Tables disagree: a Persian one agrees on 19 of the 28 letters and says the opposite for Dhal, Zay and Ḍad.',
     },
     scholars: {
       title: 'Scholars differ',

@@ -17,7 +17,7 @@ export const tr = {
     },
     letterTable: {
       title: 'Harf tablosu',
-      text: 'Tablo Kur’an’ın bir parçası değildir ve hakkında bilinen sahih bir hadis yoktur. Manam, yaygın internet sitelerinde dolaşan Arapça bir tabloyu özetler; ne zaman ve kim tarafından yazıldığı bilinmez. İfadeleri olumlu, orta ve olumsuz diye ayıran, yapay zekâ modelidir. Tablolar birbirini tutmaz: Farsça bir tablo 28 harfin 19’unda aynı sonucu verir; zel, ze ve dat harflerinde ise tersini söyler.',
+      text: 'Tablo Kur’an’ın bir parçası değildir ve hakkında bilinen sahih bir hadis yoktur. Manam, popüler sitelerde dolaşan Arapça bir tabloyu özetler; bu tablonun ne zaman ve kim tarafından yazıldığı bilinmez. İfadeleri olumlu, orta ve olumsuz diye ayıran, yapay zekâ modelidir. Tablolar birbirini tutmaz: Farsça bir tablo 28 harfin 19’unda aynı sonucu verir; zel, ze ve dad harflerinde ise tersini söyler.',
     },
     scholars: {
       title: 'Âlimler görüş ayrılığındadır',
@@ -37,7 +37,7 @@ export const tr = {
     },
     changes: {
       title: 'Yapılan değişiklikler',
-      text: 'Ayetlerin Tanzil metniyle örtüşmesi için üç düzeltme yapıldı: yalnızca satırı uzatan keşideler kaldırıldı; 254. sayfada bir kelime 7. satırdan 6. satıra alındı ve 37. ayetin eksik durak işareti eklendi; 95. ve 97. surelerin besmelelerindeki şedde yerine kondu. Ekranda ayet numaraları Arapça rakamlarla, cezim de mushaftaki biçimiyle gösterilir.',
+      text: 'Âyetlerin Tanzil metniyle örtüşmesi için üç düzeltme yapıldı: yalnızca satırı uzatan keşideler kaldırıldı; 254. sayfada bir kelime 7. satırdan 6. satıra alındı ve 37. âyetin eksik durak işareti eklendi; 95. ve 97. sûrelerin besmelelerindeki şedde yerine kondu. Ekranda âyet numaraları Arapça rakamlarla, cezim de mushaftaki biçimiyle gösterilir.',
     },
     nabulsi: {
       title: 'Nablusî',
@@ -49,7 +49,7 @@ export const tr = {
     },
     meanings: {
       title: 'Tabirler bir seçkidir',
-      text: 'Her tabir, gösterilen sayfanın yapay zekâ modelince yazılmış kısa bir özetidir. Kitaplarda çok daha fazla yorum vardır. Ölüm ya da ağır hastalık haber veren, eşi veya akrabayı suçlayan; köleler, mezhepler, milletler ya da cinsellikle ilgili yorumlar alınmamıştır. Günümüze ait bir şey klasik karşılığına göre tabir edilir ve bu karşılık belirtilir.',
+      text: 'Her tabir, gösterilen sayfanın yapay zekâ modelince yazılmış kısa bir özetidir. Kitaplarda çok daha fazla yorum vardır. Ölüm ya da ağır hastalık haberi veren, eşi veya akrabayı suçlayan; köleler, mezhepler, milletler ya da cinsellikle ilgili yorumlar alınmamıştır. Günümüze ait bir şey klasik karşılığına göre tabir edilir ve bu karşılık belirtilir.',
     },
     corpus: {
       title: 'Dijital metinler',
@@ -57,14 +57,14 @@ export const tr = {
     },
     prayer: {
       title: 'İstihare namazı',
-      text: 'İki rekât namaz ve dua Sahîh-i Buhârî 1166’ya, tavsiye edilen sureler Nevevî’nin el-Ezkâr’ına, abdest ise Mâide 6 ile Buhârî 164’e dayanır. İstihare mubah işler için ve istişareyle birlikte yapılır (İbn Hacer, Fethu’l-Bârî; Âl-i İmrân 159).',
+      text: 'İki rekât namaz ve dua Sahîh-i Buhârî 1166’ya, tavsiye edilen sûreler Nevevî’nin el-Ezkâr’ına, abdest ise Mâide sûresinin 6. âyeti ile Buhârî 164’e dayanır. İstihare mubah işler için ve istişareyle birlikte yapılır (İbn Hacer, Fethu’l-Bârî; Âl-i İmrân sûresi, 159).',
     },
     sleep: {
       title: 'Rüya vaat edilmez',
-      text: 'Hadiste rüyadan söz edilmez. Namazın ardından uykuya yatmak sonradan yerleşmiş bir âdettir (İbn Âbidîn, Reddü’l-Muhtâr). Manam, gördüğünüz rüyadan niyetiniz hakkında bir hüküm çıkarmaz.',
+      text: 'Hadiste rüyadan söz edilmez. Namazın ardından uykuya yatmak sonradan yerleşmiş bir âdettir (İbn Âbidîn, Reddü’l-Muhtâr). Manam, gördüğünüz rüyadan konunuz hakkında bir hüküm çıkarmaz.',
     },
     etiquette: {
-      title: 'Rüya adabı',
+      title: 'Rüya âdâbı',
       text: 'Kötü bir rüyadan sonra yapılacaklar Sahîh-i Buhârî 7044 ile Sahîh-i Müslim 2262 ve 2263’ten alınmıştır.',
     },
     licences: {
