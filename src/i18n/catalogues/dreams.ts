@@ -17,6 +17,7 @@ export const dreams = defineCatalogue({
     result: {
       title: 'Interpretation',
       summary: 'In summary',
+      showWholeText: 'Show the whole dream',
       editText: 'Edit text',
       noMatch: 'No known symbols found',
       noMatchHint: 'Try naming what you saw: people, animals, places or things. You can keep the dream as it is, too.',
@@ -68,6 +69,7 @@ export const dreams = defineCatalogue({
     result: {
       title: 'Tabir',
       summary: 'Özet',
+      showWholeText: 'Rüyanın tamamını göster',
       editText: 'Metni düzenle',
       noMatch: 'Bilinen bir sembol bulunamadı',
       noMatchHint:
@@ -121,6 +123,7 @@ export const dreams = defineCatalogue({
     result: {
       title: 'Yozum',
       summary: 'Qısaca',
+      showWholeText: 'Yuxunu tam göstər',
       editText: 'Mətnə düzəliş et',
       noMatch: 'Məlum rəmz tapılmadı',
       noMatchHint:
@@ -173,6 +176,7 @@ export const dreams = defineCatalogue({
     result: {
       title: 'التفسير',
       summary: 'الخلاصة',
+      showWholeText: 'عرض الرؤيا كاملة',
       editText: 'تعديل النص',
       noMatch: 'لم نجد رموزًا معروفة',
       noMatchHint: 'جرّب أن تسمّي ما رأيت من أشخاص وحيوانات وأماكن وأشياء. ويمكنك الاحتفاظ بالرؤيا كما هي.',

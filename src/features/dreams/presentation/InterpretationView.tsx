@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text as InlineText } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -15,13 +14,11 @@ import type { Mood } from '@/core/entry';
 import type { Interpretation } from '@/core/interpretation';
 import type { Locale } from '@/core/locale';
 import { routes } from '@/core/routes';
-import { detectDirection } from '@/core/text/textDirection';
 import { detectLanguage } from '@/features/symbols/domain/detectLanguage';
 import { MatchedSymbolCard } from '@/features/symbols/presentation/MatchedSymbolCard';
-import { colors } from '@/theme/colors';
 
-import { splitTextAtMatches } from '../domain/textSegments';
 import { BadDreamSunnah } from './BadDreamSunnah';
+import { DreamText } from './DreamText';
 
 interface InterpretationViewProps {
   text: string;
@@ -48,10 +45,6 @@ export function InterpretationView({
   const { matches, summary, keywordLocale } = interpretation;
   const textLocale = useMemo(() => detectLanguage(text), [text]);
 
-  // Arabic lines are tall, so backgrounds would merge into blocks.
-  const highlightStyle =
-    detectDirection(text) === 'rtl' ? styles.highlight : [styles.highlight, styles.highlightBackground];
-
   function openDictionary(): void {
     router.navigate(routes.dictionary);
   }
@@ -59,17 +52,7 @@ export function InterpretationView({
   return (
     <>
       {mood === 'anxious' && <BadDreamSunnah />}
-      <UserText text={text} color="textSecondary" selectable>
-        {splitTextAtMatches(text, matches).map((segment, index) =>
-          segment.isHighlighted ? (
-            <InlineText key={index} testID="matched-words" style={highlightStyle}>
-              {segment.text}
-            </InlineText>
-          ) : (
-            segment.text
-          ),
-        )}
-      </UserText>
+      <DreamText text={text} matches={matches} />
       {children}
       {textLocale && textLocale !== keywordLocale && (
         <Card variant="emphasis">
@@ -110,8 +93,3 @@ export function InterpretationView({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  highlight: { color: colors.gold },
-  highlightBackground: { backgroundColor: colors.goldHighlight },
-});

@@ -124,3 +124,11 @@ test('a result route with no draft shows the not-found state', async () => {
   await renderApp('/dreams/result?draftKey=new%3Adream');
   expect(screen.getByText('Nothing here')).toBeOnTheScreen();
 });
+
+test('a long dream is collapsed until the user asks for all of it', async () => {
+  const text = 'I saw a snake. '.repeat(40).trim();
+  await showResult(text);
+  expect(screen.getByText(text)).toHaveProp('numberOfLines', 6);
+  await pressControl('Show the whole dream');
+  expect(screen.getByText(text)).not.toHaveProp('numberOfLines');
+});
