@@ -1,4 +1,4 @@
-export type StorageErrorCode = 'full' | 'constraint' | 'newerSchema' | 'unknown';
+type StorageErrorCode = 'full' | 'constraint' | 'newerSchema' | 'unknown';
 
 /** The message holds only the code, because a driver's message can quote bound journal text. */
 export class StorageError extends Error {

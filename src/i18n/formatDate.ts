@@ -10,7 +10,7 @@ import { capitalizeText } from '@/core/text/letterCase';
 import { dates } from './catalogues/dates';
 import { localizeDigits } from './formatNumber';
 
-export type DateStyle = keyof typeof dates.en.patterns;
+type DateStyle = keyof typeof dates.en.patterns;
 
 function getHijriMonthName({ month }: HijriDate, locale: Locale): string {
   return dates[locale].hijriMonths[month - 1] ?? '';

@@ -1,6 +1,6 @@
 import { colors } from './colors';
 
-export interface CardPalette {
+interface CardPalette {
   /** From top to bottom. The text sits on the last two stops. */
   background: readonly [string, string, string];
   text: string;

@@ -9,7 +9,7 @@ const PAGE_SIZE = 40;
 
 export type EntryFilter = Omit<EntryQuery, 'limit' | 'afterEntryId'>;
 
-export interface EntryPages {
+interface EntryPages {
   /** The filter that produced `entries`. It lags the requested filter while a query runs. */
   filter: EntryFilter;
   entries: JournalEntry[];

@@ -1,6 +1,6 @@
 import type { SymbolMatch } from '@/core/interpretation';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isHighlighted: boolean;
 }

@@ -4,7 +4,7 @@ import type { Locale } from '@/core/locale';
 
 type LatinScriptText = Record<Exclude<Locale, 'ar'>, string>;
 
-export interface SupplicationPhrase {
+interface SupplicationPhrase {
   arabic: string;
   transliteration: LatinScriptText;
   translation: LatinScriptText;

@@ -2,7 +2,7 @@ import type { ReminderContent, ReminderScheduler } from '@/core/services/Reminde
 import type { Repositories } from '@/core/services/repositories';
 import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
 
-export type ReminderSettings = Pick<Settings, 'reminderEnabled' | 'reminderTime'>;
+type ReminderSettings = Pick<Settings, 'reminderEnabled' | 'reminderTime'>;
 
 interface ReminderServices extends Pick<Repositories, 'settings' | 'dataStore'> {
   reminders: ReminderScheduler;

@@ -15,7 +15,7 @@ const HIGHLIGHT_HEIGHT_EM = 1.62;
 const HIGHLIGHT_PADDING_EM = 0.12;
 const HIGHLIGHT_RADIUS_EM = 0.4;
 
-export interface MeasuredToken extends Token {
+interface MeasuredToken extends Token {
   widthEm: number;
 }
 
