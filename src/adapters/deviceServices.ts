@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 
 import type { Clock } from '@/core/services/deviceServices';
@@ -5,9 +6,11 @@ import type { Services } from '@/core/services/ServicesContext';
 
 import { expoHaptics } from './device/expoHaptics';
 import { expoRandomSource } from './device/expoRandomSource';
+import { expoReminderScheduler } from './device/expoReminderScheduler';
 import { openExpoSqliteDatabase } from './device/expoSqliteDatabase';
 import { nativeDateTimePicker } from './device/nativeDateTimePicker';
 import { nativeLayoutDirection } from './device/nativeLayoutDirection';
+import { viewShotCardSharer } from './device/viewShotCardSharer';
 import { createRepositories } from './sqlite/createRepositories';
 
 const systemClock: Clock = { getNow: () => new Date() };
@@ -19,5 +22,8 @@ export const deviceServices: Services = {
   haptics: expoHaptics,
   layoutDirection: nativeLayoutDirection,
   dateTimePicker: nativeDateTimePicker,
+  reminders: expoReminderScheduler,
+  cardSharer: viewShotCardSharer,
+  openSystemSettings: openSettings,
   deviceLanguageCode: getLocales()[0].languageCode,
 };
