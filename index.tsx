@@ -1,11 +1,11 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
-import { deviceServices } from '@/adapters/deviceServices';
+import { phoneServices } from '@/adapters/phoneServices';
 import { App } from '@/App';
 
 function PhoneApp(): ReactElement {
-  return <App services={deviceServices} />;
+  return <App services={phoneServices} />;
 }
 
 registerRootComponent(PhoneApp);

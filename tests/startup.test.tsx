@@ -1,6 +1,6 @@
 import { createTestServices } from './support/createTestServices';
 import { createNote } from './support/entryInputs';
-import { pressControl, renderApp, screen } from './support/renderApp';
+import { pressControl, renderApp, screen, setAppState } from './support/renderApp';
 
 test.each([
   ['az', 'Yuxunu yaz'],
@@ -49,3 +49,11 @@ test.each(['/dreams/missing', '/dreams/note-1', '/notes/missing/edit', '/symbols
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   },
 );
+
+test('the screen is covered only while the app is not in the foreground', async () => {
+  await renderApp();
+  await setAppState('inactive');
+  expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
+  await setAppState('active');
+  expect(screen.queryByTestId('privacy-cover')).toBeNull();
+});

@@ -22,7 +22,10 @@ describe.each([
 
   test('in the input', async () => {
     await openRoute('/dreams/dream-1/edit');
-    expect(getLayoutDirection(screen.getByDisplayValue(text))).toBe(expectedDirection);
+    expect(screen.getByDisplayValue(text)).toHaveStyle({
+      writingDirection: expectedDirection,
+      textAlign: expectedDirection === 'rtl' ? 'right' : 'left',
+    });
   });
 
   test.each(['/journal', '/dreams/dream-1', '/card?entryId=dream-1'])('at %s', async (url) => {

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastProvider } from '@/components/feedback/Toast';
+import { PrivacyCover } from '@/components/root/PrivacyCover';
 import { StartupGate } from '@/components/root/StartupGate';
 import { useReminderLifecycle } from '@/features/settings/presentation/useReminderLifecycle';
 import { useInterpreterWarmUp } from '@/features/symbols/presentation/useInterpreterWarmUp';
@@ -35,6 +36,7 @@ export default function RootLayout(): ReactElement {
             <ToastProvider>
               <Navigator />
             </ToastProvider>
+            <PrivacyCover />
           </StartupGate>
         </ThemeProvider>
       </KeyboardProvider>

@@ -3,6 +3,7 @@ import { StyleSheet, View, type PressableProps } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useServices } from '@/core/services/ServicesContext';
+import { createExcerpt, PREVIEW_LENGTH } from '@/core/text/excerpt';
 import { colors } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/layout';
 import { timings } from '@/theme/motion';
@@ -14,7 +15,7 @@ import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 import { UserText } from './UserText';
 
-const ICON_WELL_SIZE = 38;
+const ICON_CONTAINER_SIZE = 38;
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 2;
@@ -45,10 +46,11 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const userExcerpt = userText && createExcerpt(userText, PREVIEW_LENGTH);
   return (
-    <Touchable {...props} accessibilityLabel={title} accessibilityHint={subtitle ?? userText} style={styles.row}>
+    <Touchable {...props} accessibilityLabel={title} aria-valuetext={subtitle ?? userExcerpt} style={styles.row}>
       {icon && !isLargeText && (
-        <View style={[styles.iconWell, isDestructive && styles.destructiveIconWell]}>
+        <View style={[styles.iconContainer, isDestructive && styles.destructiveIconContainer]}>
           <Icon name={icon} color={isDestructive ? 'danger' : 'gold'} />
         </View>
       )}
@@ -59,7 +61,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-        {userText ? <UserText text={userText} variant="caption" color="textMuted" numberOfLines={2} /> : null}
+        {userExcerpt ? <UserText text={userExcerpt} variant="caption" color="textMuted" numberOfLines={2} /> : null}
       </View>
       {accessory ?? <Icon name="chevron-forward" />}
     </Touchable>
@@ -106,15 +108,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  iconWell: {
-    width: ICON_WELL_SIZE,
-    height: ICON_WELL_SIZE,
+  iconContainer: {
+    width: ICON_CONTAINER_SIZE,
+    height: ICON_CONTAINER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.small,
     backgroundColor: colors.goldTint,
   },
-  destructiveIconWell: { backgroundColor: colors.dangerTint },
+  destructiveIconContainer: { backgroundColor: colors.dangerTint },
   labels: { flex: 1 },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,

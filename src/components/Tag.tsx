@@ -7,7 +7,7 @@ import { colors, type ColorName } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { UserText } from './UserText';
 
 type Tone = 'gold' | 'success' | 'neutral';
 
@@ -18,13 +18,13 @@ const TONE_COLORS: Record<Tone, { text: ColorName; background: ColorName }> = {
 };
 
 /** An unfavourable verdict is gold, not red: it advises care and is not an error. */
-const VERDICT_APPEARANCE: Record<Verdict, { icon: IconName; tone: Tone }> = {
+export const VERDICT_APPEARANCE: Record<Verdict, { icon: IconName; tone: Tone }> = {
   favourable: { icon: 'checkmark-circle', tone: 'success' },
   neutral: { icon: 'remove-circle', tone: 'neutral' },
   unfavourable: { icon: 'pause-circle', tone: 'gold' },
 };
 
-interface TagProps {
+export interface TagProps {
   label: string;
   icon?: IconName;
   tone?: Tone;
@@ -37,16 +37,16 @@ export function Tag({ label, icon, tone = 'gold', isLarge = false }: TagProps): 
   return (
     <View style={[styles.tag, isLarge && styles.largeTag, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} color={text} size={isLarge ? 'icon' : 'iconSmall'} />}
-      <Text variant={isLarge ? 'bodyStrong' : 'caption'} color={text} style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <UserText text={label} variant={isLarge ? 'bodyStrong' : 'caption'} color={text} />
+      </View>
     </View>
   );
 }
 
-export function VerdictTag({ verdict, isLarge }: { verdict: Verdict; isLarge?: boolean }): ReactElement {
+export function VerdictTag({ verdict }: { verdict: Verdict }): ReactElement {
   const { t } = useTranslation();
-  return <Tag label={t(`common.verdicts.${verdict}`)} isLarge={isLarge} {...VERDICT_APPEARANCE[verdict]} />;
+  return <Tag label={t(`common.verdicts.${verdict}`)} isLarge {...VERDICT_APPEARANCE[verdict]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, type ColorName } from '@/theme/colors';
 import { fontFamilies } from '@/theme/fonts';
@@ -12,6 +12,9 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   isCentered?: boolean;
 }
+
+/** iOS mirrors an explicit "left" in a right-to-left view. Elsewhere the default already follows the direction. */
+const START_ALIGNMENT = Platform.select({ ios: 'left' as const });
 
 const HONORIFIC = 'ﷺ';
 
@@ -41,7 +44,7 @@ export function Text({
       {...props}
       style={[
         typography[direction][variant],
-        { color: colors[color], writingDirection: direction },
+        { color: colors[color], writingDirection: direction, textAlign: START_ALIGNMENT },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -1,4 +1,4 @@
-import { layOutPage, openPage } from '../support/quranIstikharaFlow';
+import { layOutPage, openPage, pressFooterButton } from '../support/quranIstikharaFlow';
 import { pressControl, renderApp, screen } from '../support/renderApp';
 
 test('check 5: page 1 shows its highlights, the line they lead to, the letter and the verdict', async () => {
@@ -9,12 +9,12 @@ test('check 5: page 1 shows its highlights, the line they lead to, the letter an
   expect(screen.getAllByTestId('divine-name-highlight')).toHaveLength(2);
   expect(screen.getByText('The name of Allah appears 2 times.')).toBeOnTheScreen();
 
-  await pressControl('Find the letter');
+  await pressFooterButton('Find the letter');
   expect(screen.getByText('The count is 2, so we read line 2 from the top of the page.')).toBeOnTheScreen();
   expect(screen.getAllByTestId('mushaf-line')[1]).toBeSelected();
   expect(screen.getByText('First letter: Ba')).toBeOnTheScreen();
 
-  await pressControl('See the result');
+  await pressFooterButton('See the result');
   expect(screen.getByRole('heading', { name: 'The letter Ba' })).toBeOnTheScreen();
   expect(screen.getByText('Favourable')).toBeOnTheScreen();
   expect(screen.getByText(/^The table reads this letter as many benefits/)).toBeOnTheScreen();

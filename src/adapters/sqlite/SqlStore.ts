@@ -6,6 +6,8 @@ import type { SqlDatabase } from './SqlDatabase';
 
 type Operation<Result> = (database: SqlDatabase) => Promise<Result>;
 
+const TRUNCATE_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
+
 /** Android garbles SQLite's numeric error code, so the message is matched. */
 function toStorageError(cause: unknown): StorageError {
   if (cause instanceof StorageError) return cause;
@@ -27,11 +29,17 @@ async function runTransaction(database: SqlDatabase, operation: Operation<void>)
   }
 }
 
+/** A clean-up that fails, as VACUUM does on a full disk, does not undo the commit before it, so it is not an error. */
+function runCleanUp(database: SqlDatabase, statement: string): Promise<void> {
+  return database.execute(statement).catch(() => undefined);
+}
+
 /** Owns the connection: opens and migrates it, runs one operation at a time, and announces commits. */
 export class SqlStore implements DataStore {
   private readonly listeners = new Set<() => void>();
   private queue: Promise<unknown> = Promise.resolve();
   private database: SqlDatabase | undefined;
+  private isMigrated = false;
 
   constructor(private readonly openDatabase: () => Promise<SqlDatabase>) {}
 
@@ -40,8 +48,40 @@ export class SqlStore implements DataStore {
     return () => this.listeners.delete(listener);
   }
 
-  /** Operations are queued, so that none runs inside another's transaction. */
   read<Result>(operation: Operation<Result>): Promise<Result> {
+    return this.enqueueOperation(operation);
+  }
+
+  writeWithoutNotification(operation: Operation<void>): Promise<void> {
+    return this.enqueueOperation((database) => runTransaction(database, operation));
+  }
+
+  async write(operation: Operation<void>): Promise<void> {
+    await this.writeWithoutNotification(operation);
+    this.notifyListeners();
+  }
+
+  /** Like `write`, for a deletion whose text must leave the database file and its log before anything else runs. */
+  async erase(operation: Operation<void>): Promise<void> {
+    await this.enqueueOperation(async (database) => {
+      await runTransaction(database, operation);
+      // `secure_delete` can miss stale copies that b-tree rebalancing leaves in a page; VACUUM rewrites every page.
+      await runCleanUp(database, 'VACUUM');
+      await runCleanUp(database, TRUNCATE_LOG);
+    });
+    this.notifyListeners();
+  }
+
+  deleteAllData(): Promise<void> {
+    return this.erase(recreateSchema);
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach((listener) => listener());
+  }
+
+  /** Operations are queued, so that none runs inside another's transaction. */
+  private enqueueOperation<Result>(operation: Operation<Result>): Promise<Result> {
     const result = this.queue
       .then(async () => operation(await this.getDatabase()))
       .catch((error: unknown) => Promise.reject(toStorageError(error)));
@@ -49,36 +89,16 @@ export class SqlStore implements DataStore {
     return result;
   }
 
-  writeWithoutNotification(operation: Operation<void>): Promise<void> {
-    return this.read((database) => runTransaction(database, operation));
-  }
-
-  async write(operation: Operation<void>): Promise<void> {
-    await this.writeWithoutNotification(operation);
-    this.listeners.forEach((listener) => listener());
-  }
-
-  /** Like `write`, for a deletion whose text must leave the database file and its log. */
-  async erase(operation: Operation<void>): Promise<void> {
-    await this.write(operation);
-    // `secure_delete` misses the stale copies that b-tree rebalancing leaves in a page; VACUUM rewrites every page.
-    // The deletion is already committed, so a clean-up that fails, as VACUUM does on a full disk, is not its failure.
-    for (const statement of ['VACUUM', 'PRAGMA wal_checkpoint(TRUNCATE)']) {
-      await this.read((database) => database.execute(statement)).catch(() => undefined);
-    }
-  }
-
-  deleteAllData(): Promise<void> {
-    return this.erase(recreateSchema);
-  }
-
-  /** A failed open is not cached, so the next operation tries again. */
+  /** After a failure the next operation tries again, on the same handle: Android shares one between opens of a file. */
   private async getDatabase(): Promise<SqlDatabase> {
-    if (this.database) return this.database;
-    const database = await this.openDatabase();
-    await database.execute('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL');
-    await runTransaction(database, migrateSchema);
-    this.database = database;
-    return database;
+    this.database ??= await this.openDatabase();
+    if (!this.isMigrated) {
+      await this.database.execute('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL');
+      await runTransaction(this.database, migrateSchema);
+      // The log can hold the text of discarded drafts, or of a deletion that the last run did not finish cleaning up.
+      await runCleanUp(this.database, TRUNCATE_LOG);
+      this.isMigrated = true;
+    }
+    return this.database;
   }
 }

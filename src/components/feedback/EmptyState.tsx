@@ -8,7 +8,7 @@ import { radii, sizes, spacing } from '@/theme/layout';
 import { Button, type ButtonProps } from '../Button';
 import { Text } from '../Text';
 
-const PICTURE_SIZE = 168;
+const IMAGE_SIZE = 168;
 
 interface EmptyStateProps {
   artworkName: ArtworkName;
@@ -21,7 +21,7 @@ interface EmptyStateProps {
 export function EmptyState({ artworkName, title, message, shortcuts = [] }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <Image aria-hidden source={artwork[artworkName]} style={styles.picture} />
+      <Image aria-hidden source={artwork[artworkName]} style={styles.image} />
       <Text role="heading" variant="title" isCentered>
         {title}
       </Text>
@@ -37,9 +37,9 @@ export function EmptyState({ artworkName, title, message, shortcuts = [] }: Empt
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
-  picture: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
+  image: {
+    width: IMAGE_SIZE,
+    height: IMAGE_SIZE,
     alignSelf: 'center',
     marginBottom: spacing.md,
     borderRadius: radii.full,

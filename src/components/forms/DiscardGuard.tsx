@@ -4,11 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../feedback/Dialog';
-import { useWrite } from '../feedback/useWrite';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
-  /** Deletes the draft. The screen closes only when it resolves. */
+
   discardChanges(): Promise<void>;
 }
 
@@ -20,14 +19,15 @@ export function DiscardGuard({ hasChanges, discardChanges }: DiscardGuardProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const runWrite = useWrite();
+
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(hasChanges && isFocused, ({ data }) => setBlockedAction(data.action));
 
   async function discardAndLeave(action: NavigationAction): Promise<void> {
     setBlockedAction(undefined);
-    if (await runWrite(discardChanges)) navigation.dispatch(action);
+    await discardChanges();
+    navigation.dispatch(action);
   }
 
   if (!blockedAction) return null;

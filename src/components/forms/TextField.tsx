@@ -36,6 +36,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'multilin
 export function BaseTextInput({ value, style, ...props }: TextInputProps & { value: string }): ReactElement {
   const interfaceDirection = useDirection();
   const direction = detectDirection(value) ?? interfaceDirection;
+  // Unlike text, an input is not mirrored by its view's direction.
+  const textAlign = direction === 'rtl' ? 'right' : 'left';
   const { lineHeight, ...font } = typography[direction].bodyLarge;
   return (
     <DirectionView direction={direction} style={styles.inputContainer}>
@@ -47,7 +49,13 @@ export function BaseTextInput({ value, style, ...props }: TextInputProps & { val
         {...props}
         value={value}
         // On iOS a line height pushes the text of a single-line input off centre.
-        style={[styles.input, font, props.multiline && { lineHeight }, { writingDirection: direction }, style]}
+        style={[
+          styles.input,
+          font,
+          props.multiline && { lineHeight },
+          { writingDirection: direction, textAlign },
+          style,
+        ]}
       />
     </DirectionView>
   );

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import type { DraftKey } from '@/core/drafts';
 import { useAppStateChange } from '@/core/hooks/useAppStateChange';
@@ -11,13 +12,19 @@ import { useReportWriteError } from '../feedback/useWrite';
 const DRAFT_DELAY_MS = 400;
 
 export interface DraftWriter {
+  /** True while the last write of the draft has failed: the typed text is then only on screen. */
+  hasDraftFailed: boolean;
+  /** Tells the user whether the draft is stored. */
+  draftHint: string;
   /** Stores the form's values now. Rejects when the write fails. */
   flushDraft(): Promise<void>;
   /**
-   * Runs `write`, which saves or discards the entry and deletes its draft, so that no delayed write brings the draft
-   * back. When `write` rejects, the values are stored as a draft again.
+   * Runs `save`, which stores the entry and deletes its draft, so that no delayed write brings the draft back. When
+   * `save` rejects, the values are stored as a draft again.
    */
-  finishDraft(write: () => Promise<void>): Promise<void>;
+  finishDraft(save: () => Promise<void>): Promise<void>;
+  /** Deletes the draft. It never rejects: a draft that cannot be deleted only comes back when the form next opens. */
+  discardDraft(): Promise<void>;
 }
 
 /**
@@ -27,13 +34,14 @@ export interface DraftWriter {
 export function useDraftWriter<Values extends FieldValues>(
   draftKey: DraftKey,
   form: Pick<UseFormReturn<Values>, 'subscribe' | 'getValues'>,
-  toDraft: (values: Values) => object = (values) => values,
+  toDraft?: (values: Values) => object,
 ): DraftWriter {
+  const { t } = useTranslation();
   const { drafts } = useServices();
   const reportWriteError = useReportWriteError();
   const timeoutId = useRef<ReturnType<typeof setTimeout>>(undefined);
   const hasUnstoredChanges = useRef(false);
-  const hasReportedFailure = useRef(false);
+  const [hasDraftFailed, setHasDraftFailed] = useState(false);
 
   function cancelDelayedWrite(): void {
     clearTimeout(timeoutId.current);
@@ -41,39 +49,36 @@ export function useDraftWriter<Values extends FieldValues>(
     hasUnstoredChanges.current = false;
   }
 
-  async function runWrite(write: () => Promise<void>): Promise<void> {
-    cancelDelayedWrite();
-    try {
-      await write();
-    } catch (error) {
-      hasUnstoredChanges.current = true;
-      throw error;
-    }
-  }
-
   function flushDraft(): Promise<void> {
-    return runWrite(() => drafts.saveDraft(draftKey, toDraft(form.getValues())));
-  }
-
-  /** A run of failures is reported once, not on each keystroke. */
-  function storeChanges(): void {
-    if (!hasUnstoredChanges.current) return;
-    flushDraft().then(
-      () => (hasReportedFailure.current = false),
+    cancelDelayedWrite();
+    const values = form.getValues();
+    return drafts.saveDraft(draftKey, toDraft ? toDraft(values) : values).then(
+      () => setHasDraftFailed(false),
       (error: unknown) => {
-        if (!hasReportedFailure.current) reportWriteError(error);
-        hasReportedFailure.current = true;
+        hasUnstoredChanges.current = true;
+        setHasDraftFailed(true);
+        return Promise.reject(error);
       },
     );
   }
 
-  async function finishDraft(write: () => Promise<void>): Promise<void> {
-    try {
-      await runWrite(write);
-    } catch (error) {
+  /** A run of failures is reported once, not on each keystroke. */
+  function storeChanges(): void {
+    if (hasUnstoredChanges.current) flushDraft().catch((error: unknown) => hasDraftFailed || reportWriteError(error));
+  }
+
+  function finishDraft(save: () => Promise<void>): Promise<void> {
+    cancelDelayedWrite();
+    return save().catch((error: unknown) => {
+      hasUnstoredChanges.current = true;
       storeChanges();
-      throw error;
-    }
+      return Promise.reject(error);
+    });
+  }
+
+  function discardDraft(): Promise<void> {
+    cancelDelayedWrite();
+    return drafts.deleteDraft(draftKey).catch(() => undefined);
   }
 
   const storeLatestChanges = useEffectEvent(storeChanges);
@@ -84,7 +89,7 @@ export function useDraftWriter<Values extends FieldValues>(
       formState: { values: true },
       callback: () => {
         hasUnstoredChanges.current = true;
-        timeoutId.current ??= setTimeout(() => storeLatestChanges(), DRAFT_DELAY_MS);
+        if (timeoutId.current === undefined) timeoutId.current = setTimeout(() => storeLatestChanges(), DRAFT_DELAY_MS);
       },
     });
     return () => {
@@ -93,5 +98,6 @@ export function useDraftWriter<Values extends FieldValues>(
     };
   }, [subscribe]);
 
-  return { flushDraft, finishDraft };
+  const draftHint = t(hasDraftFailed ? 'common.draftNotKept' : 'common.draftKept');
+  return { hasDraftFailed, draftHint, flushDraft, finishDraft, discardDraft };
 }

@@ -6,7 +6,8 @@ export type QueryState<Data> =
   { status: 'loading' } | { status: 'error'; error: unknown; retry(): void } | { status: 'ready'; data: Data };
 
 /**
- * Runs `load` on mount, when it changes and after each commit. The previous result stays until the next one arrives.
+ * Runs `load` on mount, when it changes and after each commit. The previous result stays until the next one arrives,
+ * and also when a rerun fails, since an error screen would unmount a form that is being typed in.
  * `load` must be a module-level function or come from `useCallback`.
  */
 export function useQuery<Data>(load: (services: Services) => Promise<Data>): QueryState<Data> {
@@ -15,13 +16,20 @@ export function useQuery<Data>(load: (services: Services) => Promise<Data>): Que
 
   useEffect(() => {
     let latestRunId = 0;
+    let hasLoaded = false;
 
     function runQuery(): void {
       latestRunId += 1;
       const runId = latestRunId;
       load(services).then(
-        (data) => runId === latestRunId && setState({ status: 'ready', data }),
-        (error: unknown) => runId === latestRunId && setState({ status: 'error', error, retry: runQuery }),
+        (data) => {
+          if (runId !== latestRunId) return;
+          hasLoaded = true;
+          setState({ status: 'ready', data });
+        },
+        (error: unknown) => {
+          if (runId === latestRunId && !hasLoaded) setState({ status: 'error', error, retry: runQuery });
+        },
       );
     }
 

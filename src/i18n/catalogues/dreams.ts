@@ -14,6 +14,13 @@ export const dreams = defineCatalogue({
       linkToSession: 'Link to my istikhara',
       interpret: 'Interpret',
     },
+    restored: {
+      startNew: 'Start a new dream',
+      notice: 'The dream below, from {{date}}, is not saved yet',
+      question: 'Keep the unsaved dream?',
+      save: 'Save it to the journal',
+      discard: 'Discard it',
+    },
     result: {
       title: 'Interpretation',
       summary: 'In summary',
@@ -65,6 +72,13 @@ export const dreams = defineCatalogue({
       today: 'Bugün, {{date}}',
       linkToSession: 'İstihareme bağla',
       interpret: 'Tabir et',
+    },
+    restored: {
+      startNew: 'Yeni bir rüya yaz',
+      notice: '{{date}} tarihli aşağıdaki rüya henüz kaydedilmedi',
+      question: 'Kaydedilmemiş rüya saklansın mı?',
+      save: 'Günlüğe kaydet',
+      discard: 'Taslağı sil',
     },
     result: {
       title: 'Tabir',
@@ -120,6 +134,13 @@ export const dreams = defineCatalogue({
       linkToSession: 'İstixarəmə bağla',
       interpret: 'Yuxunu yoz',
     },
+    restored: {
+      startNew: 'Yeni yuxu yaz',
+      notice: '{{date}} tarixli aşağıdakı yuxu hələ saxlanmayıb',
+      question: 'Yarımçıq yuxu saxlansın?',
+      save: 'Gündəliyə yaz',
+      discard: 'Qaralamanı sil',
+    },
     result: {
       title: 'Yozum',
       summary: 'Qısaca',
@@ -172,6 +193,13 @@ export const dreams = defineCatalogue({
       today: 'اليوم، {{date}}',
       linkToSession: 'ربط الرؤيا باستخارتي',
       interpret: 'فسّر الرؤيا',
+    },
+    restored: {
+      startNew: 'ابدأ رؤيا جديدة',
+      notice: 'الرؤيا أدناه، بتاريخ {{date}}، لم تُحفظ بعد',
+      question: 'هل تحتفظ بالرؤيا السابقة؟',
+      save: 'احفظها في اليوميات',
+      discard: 'احذف المسودة',
     },
     result: {
       title: 'التفسير',

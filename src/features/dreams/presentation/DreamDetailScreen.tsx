@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useWrite } from '@/components/feedback/useWrite';
 import { ListRow } from '@/components/ListRow';
+import { useOpenEntry } from '@/components/screen/useOpenEntry';
 import { Text } from '@/components/Text';
 import type { Dream } from '@/core/entry';
 import { useEntry } from '@/core/hooks/useEntry';
@@ -21,7 +22,7 @@ import { InterpretationView } from './InterpretationView';
 
 function SessionLink({ sessionId }: { sessionId: string }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openEntry = useOpenEntry();
   const query = useEntry('nightIstikhara', sessionId);
   return (
     <Card variant="list">
@@ -29,7 +30,7 @@ function SessionLink({ sessionId }: { sessionId: string }): ReactElement {
         icon="link-outline"
         title={t('dreams.detail.linkedSession')}
         userText={query.status === 'ready' ? query.data?.matter : undefined}
-        onPress={() => router.navigate(routes.entry('nightIstikhara', sessionId))}
+        onPress={() => openEntry('nightIstikhara', sessionId)}
       />
     </Card>
   );

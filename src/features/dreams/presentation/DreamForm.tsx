@@ -14,37 +14,39 @@ import { Screen } from '@/components/screen/Screen';
 import type { DreamDraft } from '@/core/drafts';
 import type { Dream, NightIstikhara } from '@/core/entry';
 import { routes } from '@/core/routes';
-import { useServices } from '@/core/services/ServicesContext';
 import { TEXT_LIMITS } from '@/core/text/textLength';
 import { spacing } from '@/theme/layout';
 
 import { DreamDateField } from './DreamDateField';
 import { MoodPicker } from './MoodPicker';
+import { RestoredDraftCard } from './RestoredDraftCard';
 import { useDreamForm, type DreamFormOptions } from './useDreamForm';
 
 interface DreamFormProps extends Omit<DreamFormOptions, 'openSessionId'> {
   title: string;
   openSession?: NightIstikhara | null;
+  /** Replaces a restored draft with an empty form. An edit has none. */
+  onStartNew?(): void;
 }
 
 function hasChanges(draft: DreamDraft, dream: Dream): boolean {
   return draft.text.trim() !== dream.text || draft.mood !== dream.mood || draft.entryDate !== dream.entryDate;
 }
 
-export function DreamForm({ title, openSession, ...options }: DreamFormProps): ReactElement {
-  const { draftKey, savedDream } = options;
+export function DreamForm({ title, openSession, onStartNew, ...options }: DreamFormProps): ReactElement {
+  const { draftKey, storedDraft, savedDream } = options;
   const { t } = useTranslation();
   const router = useRouter();
-  const { drafts } = useServices();
+
   const runWrite = useWrite();
-  const { form, draft, today, isValid, updateStartDate, flushDraft, finishDraft } = useDreamForm({
+  const { form, draft, today, isValid, updateStartDate, draftWriter } = useDreamForm({
     ...options,
     openSessionId: openSession?.id,
   });
 
   async function showResult(): Promise<void> {
     Keyboard.dismiss();
-    if (await runWrite(flushDraft)) router.navigate(routes.dreamResult(draftKey));
+    if (await runWrite(draftWriter.flushDraft)) router.navigate(routes.dreamResult(draftKey));
   }
 
   return (
@@ -53,6 +55,9 @@ export function DreamForm({ title, openSession, ...options }: DreamFormProps): R
       subtitle={t('dreams.input.subtitle')}
       footer={<Button icon="sparkles" label={t('dreams.input.interpret')} disabled={!isValid} onPress={showResult} />}
     >
+      {onStartNew && storedDraft?.text.trim() ? (
+        <RestoredDraftCard {...draftWriter} draft={draft} isValid={isValid} onStartNew={onStartNew} />
+      ) : null}
       <FormTextField
         control={form.control}
         name="text"
@@ -61,7 +66,7 @@ export function DreamForm({ title, openSession, ...options }: DreamFormProps): R
         label={t('dreams.input.title')}
         isLabelHidden
         placeholder={t('dreams.input.placeholder')}
-        hint={draft.text ? t('common.draftKept') : undefined}
+        hint={draft.text ? draftWriter.draftHint : undefined}
         onChangeText={updateStartDate}
       />
       {openSession && (
@@ -79,12 +84,10 @@ export function DreamForm({ title, openSession, ...options }: DreamFormProps): R
       <MoodPicker value={draft.mood} onChange={(mood) => form.setValue('mood', mood)} />
       <Overline style={styles.sectionTitle}>{t('dreams.input.date')}</Overline>
       <DreamDateField value={draft.entryDate} today={today} onChange={(date) => form.setValue('chosenDate', date)} />
-      {savedDream && (
-        <DiscardGuard
-          hasChanges={hasChanges(draft, savedDream)}
-          discardChanges={() => finishDraft(() => drafts.deleteDraft(draftKey))}
-        />
-      )}
+      <DiscardGuard
+        hasChanges={savedDream ? hasChanges(draft, savedDream) : draftWriter.hasDraftFailed}
+        discardChanges={draftWriter.discardDraft}
+      />
     </Screen>
   );
 }

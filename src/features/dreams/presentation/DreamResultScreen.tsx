@@ -6,6 +6,7 @@ import { ButtonRow } from '@/components/Button';
 import { useWrite } from '@/components/feedback/useWrite';
 import { QueryScreen, RecordScreen } from '@/components/screen/QueryScreen';
 import { Screen } from '@/components/screen/Screen';
+import { useCloseScreens } from '@/components/screen/useCloseScreens';
 import { useGoBack } from '@/components/screen/useGoBack';
 import type { DraftKey, DreamDraft } from '@/core/drafts';
 import type { Dream } from '@/core/entry';
@@ -17,6 +18,7 @@ import { useServices } from '@/core/services/ServicesContext';
 import { interpretDream } from '@/features/symbols/data/interpreter';
 import { formatDate, joinLabels } from '@/i18n/formatDate';
 
+import { toDreamInput } from '../domain/dreamInput';
 import { InterpretationView } from './InterpretationView';
 
 /** Dream Input and Dream Result. */
@@ -31,23 +33,25 @@ function DreamResult({ draftKey, draft, savedDream }: DreamResultProps & { saved
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
+  const closeFlow = useCloseScreens(FLOW_SCREEN_COUNT);
   const locale = useLocale();
   const { journal } = useServices();
   const runWrite = useWrite();
   const [isSaved, setIsSaved] = useState(false);
   // An edit keeps the keywords that the dream was read with, whatever the interface language is now.
   const [keywordLocale, setKeywordLocale] = useState(savedDream?.interpretation.keywordLocale ?? locale);
-  const { entryId, entryDate, mood, sessionId } = draft;
-  const text = draft.text.trim();
-  const interpretation = useMemo(() => interpretDream(text, locale, keywordLocale), [text, locale, keywordLocale]);
+  const dream = useMemo(
+    () => toDreamInput(draft, (text) => interpretDream(text, locale, keywordLocale)),
+    [draft, locale, keywordLocale],
+  );
+  const { text, entryDate, mood, interpretation } = dream;
 
   async function saveDream(): Promise<void> {
-    const dream = { id: entryId, entryDate, text, mood, sessionId, interpretation };
     if (!(await runWrite(() => journal.saveDream(dream), { successMessage: t('common.saved') }))) return;
     setIsSaved(true);
-    router.dismiss(FLOW_SCREEN_COUNT);
+    closeFlow();
     // An edit returns to the detail screen that it came from.
-    if (!savedDream) router.push(routes.entry('dream', entryId));
+    if (!savedDream) router.push(routes.entry('dream', dream.id));
   }
 
   return (

@@ -28,7 +28,7 @@ export function MoodPicker({
   const { t } = useTranslation();
   const { haptics } = useServices();
   return (
-    <View role="radiogroup" style={styles.row}>
+    <View role="radiogroup" accessibilityLabel={t('dreams.input.mood')} style={styles.row}>
       {MOODS.map((mood) => {
         const isSelected = mood === value;
         return (

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/screen/QueryScreen';
@@ -16,6 +16,7 @@ export function NewDreamScreen(): ReactElement {
   const { link } = useLocalSearchParams<{ link?: string }>();
   const draftQuery = useStoredDraft<DreamDraft>(DRAFT_KEY);
   const sessionQuery = useOpenSession();
+  const [hasStartedNew, setHasStartedNew] = useState(false);
   const title = t('dreams.input.title');
 
   return (
@@ -24,11 +25,13 @@ export function NewDreamScreen(): ReactElement {
         <QueryScreen query={sessionQuery} title={title}>
           {(openSession) => (
             <DreamForm
+              key={hasStartedNew ? 'empty' : 'restored'}
               title={title}
               draftKey={DRAFT_KEY}
-              storedDraft={storedDraft}
+              storedDraft={hasStartedNew ? null : storedDraft}
               openSession={openSession}
               isLinkedByDefault={link === 'session'}
+              onStartNew={() => setHasStartedNew(true)}
             />
           )}
         </QueryScreen>

@@ -113,3 +113,19 @@ describe('deleting', () => {
     expect(screen.getByTestId('symbol-snake')).toBeOnTheScreen();
   });
 });
+
+test('a link to a dream that is already open goes back to it', async () => {
+  await openDream();
+  await pressControl('Snake', 'link');
+  await pressControl('11 January 2027');
+  await pressControl('Back');
+  expect(screen).toHavePathname('/');
+});
+
+test('deleting a dream deletes the card images', async () => {
+  const { cardSharer } = await openDream();
+  cardSharer.imageUris = ['file:///cache/card.png'];
+  await pressControl('Delete');
+  await pressControl('Delete entry');
+  expect(cardSharer.imageUris).toEqual([]);
+});

@@ -164,3 +164,60 @@ describe('link to the night istikhara', () => {
     expect(await saveAndGetDream(services)).toMatchObject({ sessionId: null });
   });
 });
+
+describe('an unsaved dream from an earlier day', () => {
+  async function openStartNewDialog() {
+    const services = await createTestServices();
+    await services.drafts.saveDraft('new:dream', {
+      entryId: 'old-dream',
+      text: DREAM_TEXT,
+      entryDate: '2027-01-01',
+      mood: 'anxious',
+      sessionId: null,
+    });
+    await renderApp('/dreams/new', services);
+    await pressControl('Start a new dream');
+    return services;
+  }
+
+  test('gives the next dream neither its date nor its mood once discarded', async () => {
+    const services = await openStartNewDialog();
+    await pressControl('Discard it');
+    await enterText('Your dream', 'I found a key at home');
+    expect(await saveAndGetDream(services)).toMatchObject({
+      text: 'I found a key at home',
+      entryDate: '2027-01-11',
+      mood: null,
+    });
+  });
+
+  test('can be saved as an entry of its own before the next dream', async () => {
+    const services = await openStartNewDialog();
+    await pressControl('Save it to the journal');
+    await enterText('Your dream', 'I found a key at home');
+    await saveAndGetDream(services);
+    expect(await services.journal.listEntries({ isAscending: true, limit: 10 })).toMatchObject([
+      { text: DREAM_TEXT, entryDate: '2027-01-01' },
+      { text: 'I found a key at home', entryDate: '2027-01-11' },
+    ]);
+  });
+});
+
+test('leaving asks first when the draft could not be stored', async () => {
+  const { faults } = await renderApp('/dreams/new');
+  faults.failingPattern = /INTO drafts/;
+  await enterText('Your dream', DREAM_TEXT);
+  await advanceTime(500);
+  expect(screen.getByText('Draft could not be kept')).toBeOnTheScreen();
+  await pressControl('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a query that fails after a commit does not replace the form', async () => {
+  const { faults, settings } = await renderApp('/dreams/new');
+  await enterText('Your dream', DREAM_TEXT);
+  faults.failingPattern = /^\s*SELECT/;
+  await settings.updateSettings({ cardTheme: 1 });
+  await advanceTime();
+  expect(screen.getByLabelText('Your dream')).toHaveDisplayValue(DREAM_TEXT);
+});

@@ -132,3 +132,14 @@ test('a long dream is collapsed until the user asks for all of it', async () => 
   await pressControl('Show the whole dream');
   expect(screen.getByText(text)).not.toHaveProp('numberOfLines');
 });
+
+test('a screen opened during a slow save leaves no stale form behind', async () => {
+  const { journal } = await showResult('I saw a snake near water');
+  const { saveDream } = journal;
+  journal.saveDream = (dream) => new Promise((resolve) => setTimeout(resolve, 1000)).then(() => saveDream(dream));
+  await pressControl('Save');
+  await pressControl('Create card');
+  await advanceTime(1000);
+  await pressControl('Back');
+  expect(screen).toHavePathname('/');
+});

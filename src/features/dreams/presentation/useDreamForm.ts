@@ -28,7 +28,8 @@ export interface DreamFormOptions {
   isLinkedByDefault?: boolean;
 }
 
-interface DreamForm extends DraftWriter {
+interface DreamForm {
+  draftWriter: DraftWriter;
   form: UseFormReturn<DreamFormValues>;
   /** The dream as the form shows it. */
   draft: DreamDraft;
@@ -69,5 +70,5 @@ export function useDreamForm(options: DreamFormOptions): DreamForm {
 
   const values = useWatch({ control, compute: (currentValues: DreamFormValues) => currentValues });
   const draftWriter = useDraftWriter(draftKey, form, toDraft);
-  return { ...draftWriter, form, draft: toDraft(values), today, isValid, updateStartDate };
+  return { draftWriter, form, draft: toDraft(values), today, isValid, updateStartDate };
 }

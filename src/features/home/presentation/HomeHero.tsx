@@ -31,7 +31,7 @@ export function HomeHero(): ReactElement {
 
   return (
     <View style={styles.hero}>
-      <Image aria-hidden source={artwork.hero} style={[styles.picture, isMirrored && styles.mirrored]} />
+      <Image aria-hidden source={artwork.hero} style={[styles.image, isMirrored && styles.mirrored]} />
       <LinearGradient colors={gradients.fadeToPage} style={styles.fade} />
       <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
         <View style={styles.titles}>
@@ -56,7 +56,7 @@ export function HomeHero(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { width: '100%', aspectRatio: HERO_ASPECT_RATIO },
-  picture: { position: 'absolute', width: '100%', height: '100%' },
+  image: { position: 'absolute', width: '100%', height: '100%' },
   mirrored: { transform: [{ scaleX: -1 }] },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '20%' },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingHorizontal: spacing.gutter },

@@ -27,11 +27,11 @@ export function HomeTile({ artworkName, title, hint, route }: HomeTileProps): Re
       onPress={() => router.navigate(route)}
       style={[styles.tile, isLargeText && styles.fullWidthTile]}
     >
-      <View style={styles.pictureFrame}>
-        <Image aria-hidden source={artwork[artworkName]} style={styles.picture} />
+      <View style={styles.imageFrame}>
+        <Image aria-hidden source={artwork[artworkName]} style={styles.image} />
         <LinearGradient colors={gradients.fadeToPage} locations={[0.55, 0.88]} style={StyleSheet.absoluteFill} />
       </View>
-      <View style={styles.pictureSpace} />
+      <View style={styles.imageSpace} />
       <View style={styles.labels}>
         <Text variant="subheading">{title}</Text>
         <Text variant="caption" color="textMuted">
@@ -53,9 +53,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   fullWidthTile: { flexBasis: '100%' },
-  pictureFrame: { position: 'absolute', width: '100%', aspectRatio: 1 },
-  picture: { width: '100%', height: '100%' },
+  imageFrame: { position: 'absolute', width: '100%', aspectRatio: 1 },
+  image: { width: '100%', height: '100%' },
   // The labels start over the faded part of the picture and grow downwards.
-  pictureSpace: { width: '100%', aspectRatio: 1.42 },
+  imageSpace: { width: '100%', aspectRatio: 1.42 },
   labels: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

@@ -1,25 +1,21 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { DirectionView } from '@/components/DirectionView';
 import { Icon, type IconName } from '@/components/Icon';
 import { Overline } from '@/components/Overline';
-import { Tag, VerdictTag } from '@/components/Tag';
+import { useOpenEntry } from '@/components/screen/useOpenEntry';
+import { Tag } from '@/components/Tag';
 import { Touchable } from '@/components/Touchable';
 import { UserText } from '@/components/UserText';
-import type { Dream, EntryKind, JournalEntry, NightIstikhara } from '@/core/entry';
+import type { EntryKind, JournalEntry } from '@/core/entry';
 import { useLocale } from '@/core/hooks/useSettings';
-import { routes } from '@/core/routes';
-import { findSymbol } from '@/features/symbols/data/dictionary';
+import { createExcerpt, PREVIEW_LENGTH } from '@/core/text/excerpt';
 import { formatDate, joinLabels } from '@/i18n/formatDate';
 import { spacing } from '@/theme/layout';
 
-const MAX_SYMBOL_TAG_COUNT = 3;
-/** More than two lines can show. Laying out a whole 5,000-character note would slow scrolling. */
-const MAX_PREVIEW_LENGTH = 200;
+import { useEntryTags } from './useEntryTags';
 
 export const ENTRY_ICONS: Record<EntryKind, IconName> = {
   dream: 'moon-outline',
@@ -28,49 +24,20 @@ export const ENTRY_ICONS: Record<EntryKind, IconName> = {
   nightIstikhara: 'flame-outline',
 };
 
-function getPreviewText(entry: JournalEntry): string {
-  const text = entry.kind === 'dream' ? entry.text : entry.kind === 'note' ? entry.body : entry.matter;
-  return Array.from(text.replace(/\s+/g, ' ').slice(0, 2 * MAX_PREVIEW_LENGTH))
-    .slice(0, MAX_PREVIEW_LENGTH)
-    .join('');
-}
-
-function DreamTags({ dream }: { dream: Dream }): ReactElement | null {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const symbols = dream.interpretation.matches
-    .slice(0, MAX_SYMBOL_TAG_COUNT)
-    .flatMap(({ symbolId }) => findSymbol(symbolId) ?? []);
-  if (symbols.length === 0 && dream.sessionId === null) return null;
-  return (
-    <View style={styles.tags}>
-      {symbols.map((symbol) => (
-        <Tag key={symbol.id} label={symbol.name[locale]} />
-      ))}
-      {dream.sessionId !== null && <Tag tone="neutral" icon="link-outline" label={t('journal.linkedToSession')} />}
-    </View>
-  );
-}
-
-function SessionTag({ session: { linkedDream, state } }: { session: NightIstikhara }): ReactElement {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  if (linkedDream) {
-    const date = formatDate(linkedDream.entryDate, 'dayMonth', locale);
-    return <Tag tone="neutral" icon="link-outline" label={t('journal.dreamRecorded', { date })} />;
-  }
-  if (state === 'open') return <Tag icon="hourglass-outline" label={t('journal.sessionOpen')} />;
-  return <Tag tone="neutral" icon="checkmark" label={t('journal.sessionClosed')} />;
+function getMainText(entry: JournalEntry): string {
+  if (entry.kind === 'dream') return entry.text;
+  return entry.kind === 'note' ? entry.body : entry.matter;
 }
 
 export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openEntry = useOpenEntry();
   const locale = useLocale();
   const kindLabel = t(`journal.kinds.${entry.kind}`);
   const moodLabel = entry.kind === 'dream' && entry.mood ? t(`common.moods.${entry.mood}`) : '';
   const title = entry.kind === 'note' ? entry.title : '';
-  const previewText = getPreviewText(entry);
+  const previewText = createExcerpt(getMainText(entry), PREVIEW_LENGTH);
+  const tags = useEntryTags(entry);
 
   return (
     <Touchable
@@ -78,7 +45,8 @@ export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
       accessibilityLabel={[kindLabel, formatDate(entry.entryDate, 'full', locale), title, previewText]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => router.navigate(routes.entry(entry.kind, entry.id))}
+      aria-valuetext={[moodLabel, ...tags.map((tag) => tag.label)].filter(Boolean).join(', ')}
+      onPress={() => openEntry(entry.kind, entry.id)}
     >
       <Card style={styles.card}>
         <View style={styles.kindRow}>
@@ -89,18 +57,11 @@ export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
         {previewText ? (
           <UserText text={previewText} color={title ? 'textSecondary' : 'text'} numberOfLines={2} />
         ) : null}
-        {entry.kind === 'dream' && <DreamTags dream={entry} />}
-        {entry.kind === 'quranIstikhara' && (
+        {tags.length > 0 && (
           <View style={styles.tags}>
-            <DirectionView direction="rtl">
-              <Tag label={entry.result.letter} />
-            </DirectionView>
-            <VerdictTag verdict={entry.result.verdict} />
-          </View>
-        )}
-        {entry.kind === 'nightIstikhara' && (
-          <View style={styles.tags}>
-            <SessionTag session={entry} />
+            {tags.map((tag) => (
+              <Tag key={tag.label} {...tag} />
+            ))}
           </View>
         )}
       </Card>

@@ -8,7 +8,7 @@ import { useWrite } from '@/components/feedback/useWrite';
 import { Notice } from '@/components/Notice';
 import { RecordScreen } from '@/components/screen/QueryScreen';
 import { Screen } from '@/components/screen/Screen';
-import { useGoBack } from '@/components/screen/useGoBack';
+import { useCloseScreens } from '@/components/screen/useCloseScreens';
 import type { EntryKind, EntryOfKind } from '@/core/entry';
 import { useEntry } from '@/core/hooks/useEntry';
 import { useLocale } from '@/core/hooks/useSettings';
@@ -30,9 +30,9 @@ export function EntryDetailScreen<Kind extends EntryKind>({
 }: EntryDetailScreenProps<Kind>): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const goBack = useGoBack();
+  const closeScreen = useCloseScreens();
   const locale = useLocale();
-  const { journal } = useServices();
+  const { journal, cardSharer } = useServices();
   const runWrite = useWrite();
   const showToast = useShowToast();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
@@ -44,7 +44,9 @@ export function EntryDetailScreen<Kind extends EntryKind>({
     setDeletion('started');
     if (!(await runWrite(() => journal.deleteEntry(entryId)))) return setDeletion('none');
     showToast({ tone: 'success', message: t('journal.deleted') });
-    goBack();
+    closeScreen();
+    // A shared card holds the dream's text. An image that cannot be deleted now goes with "Delete all data".
+    if (kind === 'dream') await cardSharer.deleteImages().catch(() => undefined);
   }
 
   return (

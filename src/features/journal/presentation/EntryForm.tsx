@@ -7,9 +7,8 @@ import { useWrite } from '@/components/feedback/useWrite';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { useDraftWriter } from '@/components/forms/useDraftWriter';
 import { Screen } from '@/components/screen/Screen';
-import { useGoBack } from '@/components/screen/useGoBack';
+import { useCloseScreens } from '@/components/screen/useCloseScreens';
 import type { DraftKey } from '@/core/drafts';
-import { useServices } from '@/core/services/ServicesContext';
 
 interface EntryFormProps<Values extends FieldValues> {
   title: string;
@@ -20,7 +19,9 @@ interface EntryFormProps<Values extends FieldValues> {
   savedValues?: Values;
   /** Must clear the draft in its transaction. */
   saveValues(values: Values): Promise<void>;
-  children(control: Control<Values>): ReactNode;
+  /** Adds to the draft what the fields do not hold. */
+  toDraft?(values: Values): object;
+  children(control: Control<Values>, draftHint: string): ReactNode;
 }
 
 /** A screen of text fields with a stored draft and a Save button. It closes after saving. */
@@ -31,21 +32,22 @@ export function EntryForm<Values extends FieldValues>({
   initialValues,
   savedValues,
   saveValues,
+  toDraft,
   children,
 }: EntryFormProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { drafts } = useServices();
+
   const runWrite = useWrite();
   const form = useForm<Values>({ mode: 'onChange', defaultValues: initialValues as DefaultValues<Values> });
   const { control } = form;
   const { isValid } = useFormState({ control });
   const values = useWatch({ control });
-  const { finishDraft } = useDraftWriter(draftKey, form);
+  const { hasDraftFailed, draftHint, finishDraft, discardDraft } = useDraftWriter(draftKey, form, toDraft);
   const [isSaved, setIsSaved] = useState(false);
   const hasChanges = Object.entries(savedValues ?? {}).some(([name, savedValue]) => values[name] !== savedValue);
 
   // The screen closes in an effect, after the guard has seen that nothing is unsaved.
-  const closeScreen = useEffectEvent(useGoBack());
+  const closeScreen = useEffectEvent(useCloseScreens());
   useEffect(() => {
     if (isSaved) closeScreen();
   }, [isSaved]);
@@ -63,11 +65,8 @@ export function EntryForm<Values extends FieldValues>({
       subtitle={subtitle}
       footer={<Button icon="bookmark" label={t('common.save')} disabled={!isValid || isSaved} onPress={saveForm} />}
     >
-      {children(control)}
-      <DiscardGuard
-        hasChanges={hasChanges && !isSaved}
-        discardChanges={() => finishDraft(() => drafts.deleteDraft(draftKey))}
-      />
+      {children(control, draftHint)}
+      <DiscardGuard hasChanges={(hasChanges || hasDraftFailed) && !isSaved} discardChanges={discardDraft} />
     </Screen>
   );
 }

@@ -79,17 +79,18 @@ interface TimelineProps {
 export function Timeline({ filter, renderEmptyState, bottomClearance }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const listProps = useListProps(bottomClearance);
+
   const { query, loadNextPage } = useEntryPages(filter);
-  const entries = query.status === 'ready' ? query.data.entries : undefined;
-  const items = useMemo(() => createTimeline(entries ?? []), [entries]);
+  const pages = query.status === 'ready' ? query.data : undefined;
+  const listProps = useListProps<TimelineItem>(pages?.filter, bottomClearance);
+  const items = useMemo(() => createTimeline(pages?.entries ?? []), [pages]);
 
   if (query.status !== 'ready') return <QueryFallback query={query} />;
   return (
     <FlashList
       {...listProps}
-      // A new filter starts a new list, at its top.
-      key={JSON.stringify(query.data.filter)}
+      // Recycled rows keep their old position in the view tree, which is the order that a screen reader follows.
+      key={`${query.data.filter.isAscending}:${query.data.filter.type}`}
       testID="timeline"
       data={items}
       keyExtractor={(item) => item.key}

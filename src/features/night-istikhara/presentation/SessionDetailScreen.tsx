@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -8,11 +7,11 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Overline } from '@/components/Overline';
+import { useOpenEntry } from '@/components/screen/useOpenEntry';
 import { Text } from '@/components/Text';
 import { UserText } from '@/components/UserText';
 import type { NightIstikhara, NightStep } from '@/core/entry';
 import { useLocale } from '@/core/hooks/useSettings';
-import { routes } from '@/core/routes';
 import { EntryDetailScreen } from '@/features/journal/presentation/EntryDetailScreen';
 import { OutcomeCard } from '@/features/journal/presentation/OutcomeCard';
 import { formatDateWithHijri } from '@/i18n/formatDate';
@@ -22,7 +21,7 @@ import { radii, spacing } from '@/theme/layout';
 import { NIGHT_STEPS } from '../domain/session';
 import { CloseSessionButton, SessionCard, WakeUpButton } from './SessionCard';
 
-const PICTURE_SIZE = 72;
+const IMAGE_SIZE = 72;
 
 function CompletedSteps({ completedSteps }: { completedSteps: NightStep[] }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +42,7 @@ function CompletedSteps({ completedSteps }: { completedSteps: NightStep[] }): Re
 
 function SessionDetail({ session }: { session: NightIstikhara }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openEntry = useOpenEntry();
   const locale = useLocale();
   const { state, matter, linkedDream, completedSteps } = session;
   return (
@@ -52,7 +51,7 @@ function SessionDetail({ session }: { session: NightIstikhara }): ReactElement {
         <SessionCard session={session} hasWakeUpButton={false} />
       ) : (
         <Card variant="feature" style={styles.row}>
-          <Image aria-hidden source={artwork.nightIstikhara} style={styles.picture} />
+          <Image aria-hidden source={artwork.nightIstikhara} style={styles.image} />
           <View style={styles.flexible}>
             <Overline>{t(`night.states.${state}`)}</Overline>
             {matter !== '' && <UserText text={matter} variant="heading" selectable />}
@@ -65,7 +64,7 @@ function SessionDetail({ session }: { session: NightIstikhara }): ReactElement {
             icon="moon-outline"
             title={t('night.linkedDream')}
             subtitle={formatDateWithHijri(linkedDream.entryDate, 'dayMonth', locale)}
-            onPress={() => router.navigate(routes.entry('dream', linkedDream.id))}
+            onPress={() => openEntry('dream', linkedDream.id)}
           />
         </Card>
       )}
@@ -92,5 +91,5 @@ export function SessionDetailScreen(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   flexible: { flex: 1, gap: spacing.xs },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.control },
+  image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: radii.control },
 });

@@ -11,7 +11,7 @@ import { TEXT_LIMITS } from '@/core/text/textLength';
 import { EntryForm } from '@/features/journal/presentation/EntryForm';
 import { formatDateWithHijri } from '@/i18n/formatDate';
 
-export type NoteDraft = Pick<Note, 'title' | 'body'>;
+export type NoteDraft = Pick<Note, 'title' | 'body' | 'entryDate'>;
 
 interface NoteFormProps {
   title: string;
@@ -26,7 +26,9 @@ export function NoteForm({ title, storedDraft, savedNote }: NoteFormProps): Reac
   const today = useToday();
   const [id] = useState(() => savedNote?.id ?? random.createUuid());
   // Set by the first keystroke, so that the date does not move at midnight.
-  const [startDate, setStartDate] = useState(savedNote?.entryDate);
+  const [startDate, setStartDate] = useState(
+    savedNote?.entryDate ?? (storedDraft?.title || storedDraft?.body ? storedDraft.entryDate : undefined),
+  );
   const entryDate = startDate ?? today;
   const savedValues = savedNote && { title: savedNote.title, body: savedNote.body };
 
@@ -37,9 +39,10 @@ export function NoteForm({ title, storedDraft, savedNote }: NoteFormProps): Reac
       draftKey={savedNote ? getEditDraftKey(id) : getNewDraftKey('note')}
       initialValues={storedDraft ?? savedValues ?? { title: '', body: '' }}
       savedValues={savedValues}
+      toDraft={(note) => ({ ...note, entryDate })}
       saveValues={(note) => journal.saveNote({ id, entryDate, title: note.title.trim(), body: note.body.trim() })}
     >
-      {(control) => (
+      {(control, draftHint) => (
         <>
           <FormTextField
             control={control}
@@ -47,6 +50,7 @@ export function NoteForm({ title, storedDraft, savedNote }: NoteFormProps): Reac
             limits={TEXT_LIMITS.noteTitle}
             label={t('notes.title')}
             placeholder={t('notes.titlePlaceholder')}
+            onChangeText={() => setStartDate(entryDate)}
           />
           <FormTextField
             control={control}
@@ -55,7 +59,7 @@ export function NoteForm({ title, storedDraft, savedNote }: NoteFormProps): Reac
             size="page"
             label={t('notes.body')}
             placeholder={t('notes.bodyPlaceholder')}
-            hint={t('common.draftKept')}
+            hint={draftHint}
             onChangeText={() => setStartDate(entryDate)}
           />
         </>

@@ -78,3 +78,13 @@ test('leaving an edit with changes asks first', async () => {
   await pressControl('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('a restored note keeps the date on which it was begun', async () => {
+  const services = await renderApp('/notes/new');
+  await enterText('Your note', 'For a calm morning');
+  await advanceTime(500);
+  services.clock.setNow('2027-01-13T09:00');
+  const { journal } = await restartApp(services, '/notes/new');
+  await pressControl('Save');
+  expect(await journal.listEntries({ isAscending: true, limit: 1 })).toMatchObject([{ entryDate: '2027-01-11' }]);
+});

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
@@ -11,9 +10,9 @@ import { Text } from '@/components/Text';
 import { routes } from '@/core/routes';
 import { TEXT_LIMITS } from '@/core/text/textLength';
 
-import type { MatterDraft } from './useIstikharaFlow';
+import type { IstikharaFlow } from './useIstikharaFlow';
 
-export function IntentionStep({ control }: { control: Control<MatterDraft> }): ReactElement {
+export function IntentionStep({ control, draftHint }: Pick<IstikharaFlow, 'control' | 'draftHint'>): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   return (
@@ -32,7 +31,7 @@ export function IntentionStep({ control }: { control: Control<MatterDraft> }): R
         size="paragraph"
         label={t('quran.intention.matter')}
         placeholder={t('quran.intention.matterPlaceholder')}
-        hint={t('common.draftKept')}
+        hint={draftHint}
       />
       <Card variant="list">
         <ListRow

@@ -35,8 +35,8 @@ export function OpenPageStep({
   return (
     <>
       <Card variant="list" style={styles.card}>
-        <View style={styles.pictureFrame}>
-          <Image aria-hidden source={artwork.quranIstikhara} style={styles.picture} />
+        <View style={styles.imageFrame}>
+          <Image aria-hidden source={artwork.quranIstikhara} style={styles.image} />
           <LinearGradient colors={gradients.fadeToPage} locations={[0.7, 1]} style={StyleSheet.absoluteFill} />
         </View>
         <View style={styles.cardContent}>
@@ -62,7 +62,7 @@ export function OpenPageStep({
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm, borderColor: colors.borderGold, backgroundColor: colors.page },
-  pictureFrame: { width: '100%', aspectRatio: 1.6, overflow: 'hidden' },
-  picture: { width: '100%', height: '150%', top: '-10%' },
+  imageFrame: { width: '100%', aspectRatio: 1.6, overflow: 'hidden' },
+  image: { width: '100%', height: '150%', top: '-10%' },
   cardContent: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
 });

@@ -13,18 +13,19 @@ import { transitions } from '@/theme/motion';
 
 import { getPreviousState, NUMBERED_STEPS } from '../domain/flowState';
 import { CountStep } from './CountStep';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FlowFooter } from './FlowFooter';
 import { IntentionStep } from './IntentionStep';
 import { OpenPageStep } from './OpenPageStep';
 import { ResultView } from './ResultView';
 import { TargetLineView } from './TargetLineView';
-import { DRAFT_KEY, useIstikharaFlow, type IstikharaFlow, type MatterDraft } from './useIstikharaFlow';
+import { DRAFT_KEY, useIstikharaFlow, type IstikharaFlow, type IstikharaDraft } from './useIstikharaFlow';
 
 function StepContent({ flow }: { flow: IstikharaFlow }): ReactElement {
   const { state } = flow;
   switch (state.step) {
     case 'intention':
-      return <IntentionStep control={flow.control} />;
+      return <IntentionStep control={flow.control} draftHint={flow.draftHint} />;
     case 'open':
       return (
         <OpenPageStep
@@ -43,7 +44,7 @@ function StepContent({ flow }: { flow: IstikharaFlow }): ReactElement {
   }
 }
 
-function FlowScreen({ storedDraft }: { storedDraft: MatterDraft | null }): ReactElement {
+function FlowScreen({ storedDraft }: { storedDraft: IstikharaDraft | null }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const flow = useIstikharaFlow(storedDraft);
@@ -67,7 +68,11 @@ function FlowScreen({ storedDraft }: { storedDraft: MatterDraft | null }): React
       progress={progress}
       onBack={state.step === 'intention' ? undefined : () => flow.setState(getPreviousState(state))}
       contentKey={state.step}
-      footer={<FlowFooter flow={flow} />}
+      footer={
+        <DoubleTapGuard key={state.step}>
+          <FlowFooter flow={flow} />
+        </DoubleTapGuard>
+      }
     >
       <Animated.View entering={transitions.riseIn} style={styles.content}>
         <StepContent flow={flow} />
@@ -79,7 +84,7 @@ function FlowScreen({ storedDraft }: { storedDraft: MatterDraft | null }): React
 export function QuranIstikharaScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen query={useStoredDraft<MatterDraft>(DRAFT_KEY)} title={t('quran.intention.title')}>
+    <QueryScreen query={useStoredDraft<IstikharaDraft>(DRAFT_KEY)} title={t('quran.intention.title')}>
       {(storedDraft) => <FlowScreen storedDraft={storedDraft} />}
     </QueryScreen>
   );

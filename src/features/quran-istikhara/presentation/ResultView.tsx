@@ -49,7 +49,7 @@ export function ResultView({ result, matter }: { result: QuranIstikharaResult; m
         <Text role="heading" variant="display" isCentered>
           {t('quran.result.letter', { letterName: meaning.name[locale] })}
         </Text>
-        <VerdictTag verdict={result.verdict} isLarge />
+        <VerdictTag verdict={result.verdict} />
         <Text variant="heading" isCentered>
           {meaning.text[locale]}
         </Text>

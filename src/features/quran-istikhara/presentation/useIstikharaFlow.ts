@@ -24,17 +24,20 @@ export const DRAFT_KEY = getNewDraftKey('quranIstikhara');
 /** The navigation actions of the Android back button and the iOS swipe. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-export interface MatterDraft {
+export interface IstikharaDraft {
   matter: string;
+  /** Kept from step 3 on, because a page drawn at random cannot be drawn again. */
+  openedPage: number | null;
 }
 
 export interface IstikharaFlow {
   state: FlowState;
   setState(state: FlowState): void;
-  control: Control<MatterDraft>;
+  control: Control<IstikharaDraft>;
   /** Trimmed. */
   matter: string;
   isMatterValid: boolean;
+  draftHint: string;
   pageText: string;
   setPageText(text: string): void;
   isPageValid: boolean;
@@ -46,23 +49,34 @@ export interface IstikharaFlow {
   discardResult(): Promise<void>;
 }
 
-export function useIstikharaFlow(storedDraft: MatterDraft | null): IstikharaFlow {
+export function useIstikharaFlow(storedDraft: IstikharaDraft | null): IstikharaFlow {
   const { t } = useTranslation();
   const router = useRouter();
   const navigation = useNavigation();
   const locale = useLocale();
-  const { clock, drafts, haptics, journal, random } = useServices();
+  const { clock, haptics, journal, random } = useServices();
   const runWrite = useWrite();
-  const form = useForm<MatterDraft>({ mode: 'onChange', defaultValues: storedDraft ?? { matter: '' } });
-  const { finishDraft } = useDraftWriter(DRAFT_KEY, form);
+  const form = useForm<IstikharaDraft>({
+    mode: 'onChange',
+    defaultValues: storedDraft ?? { matter: '', openedPage: null },
+  });
+  const { draftHint, finishDraft, discardDraft } = useDraftWriter(DRAFT_KEY, form);
   const matter = useWatch({ control: form.control, name: 'matter' }).trim();
   const [entryId] = useState(() => random.createUuid());
-  const [state, setState] = useState<FlowState>({ step: 'intention' });
-  const [pageText, setPageText] = useState('');
+  const restoredPage = storedDraft?.openedPage;
+  const [state, setFlowState] = useState<FlowState>(() =>
+    restoredPage ? { step: 'count', result: getIstikharaResult(restoredPage) } : { step: 'intention' },
+  );
+  const [pageText, setPageText] = useState(restoredPage ? formatNumber(restoredPage, locale) : '');
   const enteredPage = parsePageNumber(pageText);
 
+  function setState(nextState: FlowState): void {
+    form.setValue('openedPage', 'result' in nextState ? nextState.result.openedPage : null);
+    setFlowState(nextState);
+  }
+
   usePreventRemove(state.step !== 'intention', ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setState(getPreviousState);
+    if (BACK_ACTION_TYPES.includes(action.type)) setState(getPreviousState(state));
     else navigation.dispatch(action);
   });
 
@@ -91,7 +105,8 @@ export function useIstikharaFlow(storedDraft: MatterDraft | null): IstikharaFlow
   }
 
   async function discardResult(): Promise<void> {
-    if (await runWrite(() => finishDraft(() => drafts.deleteDraft(DRAFT_KEY)))) router.dismissTo(routes.home);
+    await discardDraft();
+    router.dismissTo(routes.home);
   }
 
   return {
@@ -100,6 +115,7 @@ export function useIstikharaFlow(storedDraft: MatterDraft | null): IstikharaFlow
     control: form.control,
     matter,
     isMatterValid: findLengthError(matter, TEXT_LIMITS.matter) === undefined,
+    draftHint,
     pageText,
     setPageText,
     isPageValid: enteredPage !== undefined,

@@ -103,7 +103,7 @@ function ParchmentArtwork(): ReactElement {
 function NightArtwork(): ReactElement {
   return (
     <>
-      <View style={styles.nightPicture}>
+      <View style={styles.nightImage}>
         <Image source={artwork.hero} style={styles.fill} />
       </View>
       <LinearGradient colors={gradients.fadeToPage} locations={[0.31, 0.42]} style={StyleSheet.absoluteFill} />
@@ -138,6 +138,6 @@ export function CardArtwork({ themeName }: { themeName: CardThemeName }): ReactE
 
 const styles = StyleSheet.create({
   // The top of the sky is cropped, which lifts the mosque above the text.
-  nightPicture: { position: 'absolute', top: '-19%', width: '100%', aspectRatio: HERO_ASPECT_RATIO },
+  nightImage: { position: 'absolute', top: '-19%', width: '100%', aspectRatio: HERO_ASPECT_RATIO },
   fill: { width: '100%', height: '100%' },
 });

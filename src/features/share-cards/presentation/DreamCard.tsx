@@ -7,6 +7,7 @@ import { Text, type TextProps } from '@/components/Text';
 import type { LocalDate } from '@/core/dates';
 import { useLocale } from '@/core/hooks/useSettings';
 import type { Interpretation } from '@/core/interpretation';
+import { createExcerpt } from '@/core/text/excerpt';
 import { toUpperCase } from '@/core/text/letterCase';
 import { detectDirection } from '@/core/text/textDirection';
 import { findSymbol } from '@/features/symbols/data/dictionary';
@@ -14,7 +15,6 @@ import { formatDateWithHijri } from '@/i18n/formatDate';
 import { cardPalettes, type CardThemeName } from '@/theme/cardThemes';
 import { radii } from '@/theme/layout';
 
-import { createExcerpt } from '../domain/excerpt';
 import { CANVAS, CardArtwork } from './CardArtwork';
 
 const MAX_EXCERPT_LENGTH = 140;

@@ -31,6 +31,7 @@ function SymbolRow({ symbol }: { symbol: DreamSymbol }): ReactElement {
     <Touchable
       role="link"
       accessibilityLabel={symbol.name[locale]}
+      aria-valuetext={symbol.summaryText[locale]}
       onPress={() => router.navigate(routes.symbol(symbol.id))}
       style={styles.row}
     >
@@ -53,17 +54,18 @@ function SymbolRow({ symbol }: { symbol: DreamSymbol }): ReactElement {
 export function DictionaryScreen(): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const listProps = useListProps();
+
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<SymbolCategory>();
   const query = useDeferredValue(searchText);
   const symbols = useMemo(() => searchSymbols(query, locale, category), [query, locale, category]);
+  const listProps = useListProps<DreamSymbol>(symbols);
 
   const categoryOptions = [
     { value: undefined, label: t('symbols.allCategories') },
     ...SYMBOL_CATEGORIES.map((value) => ({ value, label: t(`symbols.categories.${value}`) })),
   ];
-  const widenSearch = { label: t('symbols.searchAllCategories'), onPress: () => setCategory(undefined) };
+  const clearCategoryButton = { label: t('symbols.searchAllCategories'), onPress: () => setCategory(undefined) };
 
   return (
     <Screen
@@ -77,7 +79,7 @@ export function DictionaryScreen(): ReactElement {
       </View>
       <FlashList
         {...listProps}
-        key={`${category}:${query}`}
+
         data={symbols}
         keyExtractor={(symbol) => symbol.id}
         renderItem={({ item }) => <SymbolRow symbol={item} />}
@@ -86,7 +88,7 @@ export function DictionaryScreen(): ReactElement {
             artworkName="dream"
             title={t('symbols.noResults')}
             message={t('symbols.noResultsHint')}
-            shortcuts={category ? [widenSearch] : []}
+            shortcuts={category ? [clearCategoryButton] : []}
           />
         }
       />

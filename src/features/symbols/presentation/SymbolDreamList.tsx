@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Overline } from '@/components/Overline';
+import { useOpenEntry } from '@/components/screen/useOpenEntry';
 import { useQuery } from '@/core/hooks/useQuery';
 import { useLocale } from '@/core/hooks/useSettings';
 import { routes } from '@/core/routes';
@@ -20,6 +21,7 @@ const MAX_DREAM_COUNT = 3;
 export function SymbolDreamList({ symbolId }: { symbolId: string }): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
+  const openEntry = useOpenEntry();
   const locale = useLocale();
   const query = useQuery(
     useCallback(
@@ -41,7 +43,7 @@ export function SymbolDreamList({ symbolId }: { symbolId: string }): ReactElemen
           <ListRow
             title={formatDate(dream.entryDate, 'full', locale)}
             userText={dream.text}
-            onPress={() => router.navigate(routes.entry('dream', dream.id))}
+            onPress={() => openEntry('dream', dream.id)}
           />
         </Fragment>
       ))}

@@ -15,7 +15,7 @@ import { createRepositories } from './sqlite/createRepositories';
 
 const systemClock: Clock = { getNow: () => new Date() };
 
-export const deviceServices: Services = {
+export const phoneServices: Services = {
   ...createRepositories(openExpoSqliteDatabase, systemClock, expoRandomSource),
   clock: systemClock,
   random: expoRandomSource,

@@ -1,3 +1,6 @@
+/** More than two lines of a list row can show. Laying out a whole 5,000-character note would slow scrolling. */
+export const PREVIEW_LENGTH = 200;
+
 const ELLIPSIS = '…';
 
 /** A flag, or a character with its marks, skin tone, tags and joined emoji. Hermes has no `Intl.Segmenter`. */
