@@ -103,6 +103,8 @@ export function createNounSuffixes(): AffixTable<NounSuffix> {
     ['ا', define(['free'], {}, false, 2)],
     ['ه', define(['free'], { isDerived: true }, true, 2)],
     [POSSESSIVE_PRONOUNS, define(['free', 'feminine', 'bound'], DEFINITE, false)],
+    // The Levantine and Maghrebi "his": بيتو.
+    ['و', define(['free', 'feminine'], DEFINITE, false, 3)],
     ['يا يه', define(['bound'], DEFINITE, false)],
     ['ان ين', define(['free', 'feminine'], plural, true, 3)],
     ['ون', define(['free'], plural, true, 4)],
@@ -114,11 +116,14 @@ export function createNounSuffixes(): AffixTable<NounSuffix> {
 }
 
 export function createVerbPrefixes(): AffixTable<VerbPrefix> {
-  // The future س, the Egyptian and Levantine ب, ه and ح, the Maghrebi ك, and ل of purpose.
-  const particles = ' س ب ه ح ك ل';
+  // The future س, the Egyptian and Levantine ب, ه and ح, the Maghrebi ك, the Iraqi د, and ل of purpose.
+  const particles = ' س ب ه ح ك د ل';
   const prefixes: [string, VerbPrefix][] = [
     ['', { tense: 'past', inflection: {}, isAmbiguous: false }],
-    [`${combineForms(particles, 'ا ن')} من`, { tense: 'present', inflection: { person: 'first' }, isAmbiguous: false }],
+    [
+      `${combineForms(particles, 'ا ن')} من تن`,
+      { tense: 'present', inflection: { person: 'first' }, isAmbiguous: false },
+    ],
     [combineForms(particles, 'ي ت'), { tense: 'present', inflection: { person: 'other' }, isAmbiguous: false }],
     ['ب', { tense: 'present', inflection: { person: 'first' }, isAmbiguous: true }],
   ];
@@ -138,6 +143,8 @@ export function createVerbSuffixes(): AffixTable<VerbSuffix> {
     ['ت', 'ت', { stemKinds: ['pastBeforeConsonant'], inflection: { person: 'first' } }],
     ['ت', 'ت', { stemKinds: ['pastWithoutWeakLetter'], inflection: other }],
     ['نا', 'نا', { stemKinds: ['past', 'pastBeforeConsonant'], inflection: { person: 'first' } }],
+    // The Maghrebi "she": عضاتني.
+    ['ات', 'ات', { stemKinds: ['past', 'pastWithoutWeakLetter'], inflection: other }],
     ['وا و', 'و', { stemKinds: ['past', 'pastWithoutWeakLetter'], inflection: other }],
     ['', '', { stemKinds: ['present'], inflection: {} }],
     ['ون وا و ان', 'ون و', { stemKinds: ['present', 'presentWithoutWeakLetter'], inflection: {} }],
@@ -150,7 +157,8 @@ export function createVerbSuffixes(): AffixTable<VerbSuffix> {
         { stemKinds, inflection: { ...inflection, person: 'other', objectSuffix: 'dreamer' } },
       ],
       [
-        combineForms(formsBeforeObject, 'ه ها هم هما له لها'),
+        // After the subject suffix ت, dialects write the object ه as و: قتلتو.
+        combineForms(formsBeforeObject, `ه ها هم هما له لها${forms === 'ت' ? ' و' : ''}`),
         { stemKinds, inflection: { ...inflection, objectSuffix: 'other' } },
       ],
     ]),

@@ -29,6 +29,17 @@ const { describeMatches } = createMatcher('ar', {
   grandmother: { keywords: ['جدة'], category: 'people' },
   father: { keywords: ['أب'], cueIds: ['smile'], category: 'people' },
   'dead-person': { keywords: ['المتوفى'], cueIds: ['smile', 'bestow'], category: 'people' },
+  child: { keywords: ['طفل'], category: 'people' },
+  pregnancy: { keywords: ['حامل'] },
+  pain: { keywords: ['ألم'] },
+  door: { keywords: ['باب'], cueIds: ['open'] },
+  village: { keywords: ['قرية'] },
+  cypress: { keywords: ['سرو'] },
+  butterfly: { keywords: ['فراشة'], category: 'animals' },
+  egg: { keywords: ['بيضة'], category: 'food' },
+  market: { keywords: ['سوق'] },
+  cousin: { keywords: ['ابن عم'], category: 'people' },
+  bed: { keywords: ['فراش'] },
   flying: { verbKeywords: ['طار/يطير'], category: 'actions' },
   crying: { verbKeywords: ['بكى/يبكي'], category: 'actions' },
 });
@@ -121,3 +132,45 @@ it.each([
   ['رأيت أبي المتوفى يبتسم', ['dead-person+smile', 'father+smile']],
   ['أبي المتوفى أعطاني خبزا', ['dead-person+bestow', 'father', 'bread+receive']],
 ])('reads a late relative as two symbols: %s', expectMatches);
+
+it.each([
+  ['شفت بيتو', ['house']],
+  ['شفت ثعبان وقتلتو', ['snake+kill']],
+  ['عضاتني أفعى', ['snake+bite']],
+  ['كانوا ديبكون', ['crying']],
+])('reads dialect affixes: %s', expectMatches);
+
+it.each([
+  ['فتحت الباب', ['door+open']],
+  ['فسروا حلمي', []],
+  ['اخذتها ثم قريتها', []],
+  ['كنت اكل خبز', ['bread+eat']],
+])('prefers a verb to a word that only resembles it: %s', expectMatches);
+
+it.each([
+  ['السلام عليكم انا متزوجة وعندي طفل حلمت بقطة', ['cat']],
+  ['انا حامل وحلمت بقطة', ['cat']],
+  ['حلمت بقطة مع العلم اني حامل', ['cat']],
+  ['حلمت بقطة وصحيت وانا ابكي', ['cat']],
+  ['انا متزوجة حلمت اني حامل', ['pregnancy']],
+])('leaves out remarks about waking life: %s', expectMatches);
+
+it.each([
+  ['طفل اسمه أسد', ['child']],
+  ['ابي تفسير حلمي', []],
+  ['رأيت رجلا حامل شنطة', []],
+  ['كان على فراشه', ['bed']],
+  ['حلمت بفراشه ملونه', ['butterfly']],
+  ['ما حسيت بألم', []],
+  ['شفت قطه بيضه', ['cat+white']],
+  ['كسرت بيضه', ['egg']],
+  ['كنت عم سوق', []],
+  ['ابني عم يبكي', ['crying']],
+])('reads a word by its neighbors: %s', expectMatches);
+
+it.each([
+  ['أسناني الأمامية سقطت', ['tooth+fall-out']],
+  ['أسنان أمي سقطت', ['tooth+fall-out', 'mother']],
+  ['الثعبان لدغ أمي', ['snake', 'mother']],
+  ['رأيت عصفورا هناك ثم طار', ['bird']],
+])('finds the subject and the object of a verb: %s', expectMatches);

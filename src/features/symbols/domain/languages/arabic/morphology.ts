@@ -23,6 +23,9 @@ const NORMALIZED_PATTERN = /^[\u0621-\u063a\u0641-\u064a/]*$/;
 const HARAKAT_AND_TATWEEL_PATTERN = /[\p{M}\u0640]/gu;
 const HAMZA_LETTERS = 'أإآ';
 const MEDIAL_HAMZA_PATTERN = /.[أإآؤئ]/;
+/** Verbs whose first letter only looks like the conjunction ف before a function word: فتحت is not ف and تحت. */
+const FALSE_CONJUNCTION_PATTERN = /^ف(?:تحت|رح)/;
+const THIRD_PERSON_ENDING_PATTERN = /ت(?:ه|ها|هم|و)$/;
 const MAX_STRICT_STEM_LENGTH = 4;
 const SPELLING_COST = 0.1;
 /** Makes a noun the default when a word is also a verb. */
@@ -59,7 +62,7 @@ function matchFunctionWord({ text, folded }: Word, spellings: Map<string, string
       hasHamzaConflict(text, spelling) || (text.endsWith('ة') && !spelling.endsWith('ة'));
     return { folded, isExact: !candidates.every(hasConflict) };
   }
-  const hasConjunction = folded.startsWith('و') || folded.startsWith('ف');
+  const hasConjunction = folded.startsWith('و') || (folded.startsWith('ف') && !FALSE_CONJUNCTION_PATTERN.test(folded));
   return hasConjunction && spellings.has(folded.slice(1)) ? { folded: folded.slice(1), isExact: false } : undefined;
 }
 
@@ -75,6 +78,8 @@ function readNoun(
   const isFeminine = lemma.text.endsWith('ة');
   if (isFeminine && stem.kind === 'free' && suffixLength > 0) return undefined;
   if (text.endsWith('ة') && suffixLength > 0 && !suffix.inflection.isDerived && stem.kind !== 'bound') return undefined;
+  // A final وا is the plural of a verb, not an accusative: فسروا.
+  if (suffixLength === 1 && text.endsWith('وا')) return undefined;
 
   const typedStem = text.slice(prefixLength, text.length - suffixLength);
   if (stem.kind === 'free' && isOtherWord(typedStem, lemma.text)) return undefined;
@@ -84,7 +89,10 @@ function readNoun(
     (typedStem.length < lemma.text.length || (isFeminine && typedLetters !== '' && !text.endsWith('ة')));
   // So does the ت of a feminine stem, as in a verb: وجدته is "I found it" rather than "and his grandmother".
   const extraLetterCount = Number(lacksLetter || stem.kind === 'feminine');
-  const cost = prefix.cost + suffixLength + extraLetterCount + (typedStem === lemma.text ? 0 : SPELLING_COST);
+  // Before a third-person pronoun the verb wins a tie: قريتها is "I read it" rather than "her village".
+  const verbPreference = stem.kind === 'feminine' && THIRD_PERSON_ENDING_PATTERN.test(text) ? VERB_COST : 0;
+  const spellingCost = typedStem === lemma.text ? 0 : SPELLING_COST;
+  const cost = prefix.cost + suffixLength + extraLetterCount + verbPreference + spellingCost;
   return { lemma, cost, ...prefix.inflection, ...suffix.inflection };
 }
 

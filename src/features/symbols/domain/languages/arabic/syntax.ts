@@ -1,8 +1,9 @@
 import type { GrammaticalCase } from '../../cue';
 import type { PrepositionCases, Syntax, VerbArguments } from '../../matching/grammar';
-import { getAdjacentToken, NOT_FOUND, skipTokens } from '../../matching/neighbors';
-import { acceptsObjectCase, findAntecedent, findPreposition } from '../../matching/nounPhrases';
+import { getAdjacentToken, MAX_TOKEN_DISTANCE, NOT_FOUND, skipTokens } from '../../matching/neighbors';
+import { acceptsObjectCase, findAntecedent, findPreposition, listNounMentions } from '../../matching/nounPhrases';
 import type { CueMatch, Keyword, Mention, ParsedText, Reading, Token } from '../../matching/token';
+import { reviseReadings } from './reviseReadings';
 
 interface FollowingNoun {
   mention: Mention;
@@ -10,6 +11,8 @@ interface FollowingNoun {
 }
 
 const MAX_FOLLOWING_NOUN_COUNT = 3;
+/** The books read these cues as done to the dreamer, so they do not apply when another person is the object. */
+const DREAMER_OBJECT_CUE_IDS = new Set(['attack', 'bite', 'call', 'chase', 'scratch']);
 
 function isTransparent({ classes, isModifier }: Token): boolean {
   return isModifier || classes.has('adverbs') || classes.has('auxiliaries') || classes.has('determiners');
@@ -48,15 +51,29 @@ function listFollowingNouns(text: ParsedText, verb: CueMatch, prepositions: Prep
   return nouns;
 }
 
+/** Whether `token` is a definite word that the dictionary lacks, after a definite noun: "أسناني الأمامية". */
+function isUnknownAdjective({ folded, bestReading, isFunctionWord }: Token, noun: Mention | undefined): boolean {
+  return !bestReading && !isFunctionWord && folded.startsWith('ال') && Boolean(noun?.reading.isDefinite);
+}
+
 /** Returns the noun directly before `verb`, which is its subject in "الحية لدغتني" and in "رأيت كلبا يطاردني". */
 function findPrecedingNoun({ tokens, nounMentions }: ParsedText, verb: CueMatch): Mention | undefined {
   const index = skipTokens(tokens, verb.first, -1, (token, tokenIndex) => {
     const { classes } = token;
-    return (
-      !nounMentions[tokenIndex] && (isTransparent(token) || classes.has('relativePronouns') || classes.has('pronouns'))
-    );
+    if (nounMentions[tokenIndex]) return false;
+    const isPronoun = classes.has('relativePronouns') || classes.has('pronouns');
+    return isPronoun || isTransparent(token) || isUnknownAdjective(token, nounMentions[tokenIndex - 1]);
   });
   return nounMentions[index];
+}
+
+/** Returns the head of the genitive construction that ends in the person `noun` ("أسنان بنتي"), or else `noun`. */
+function findHeadNoun(text: ParsedText, noun: Mention, prepositions: PrepositionCases): Mention {
+  const { reading, symbol, first } = noun;
+  if (symbol.category !== 'people' || reading.case || reading.hasConjunction) return noun;
+  const head = getAdjacentToken(text.tokens, first, -1) && text.nounMentions[first - 1];
+  if (!head || head.symbol.category === 'people' || head.reading.isDefinite || head.reading.case) return noun;
+  return findPreposition(text, head, prepositions) === undefined ? head : noun;
 }
 
 /** A past tense in ت is "she" when a subject precedes it, or when a feminine subject and an object both follow. */
@@ -73,22 +90,39 @@ function isDreamerAgent(verb: CueMatch, precedingNoun: Mention | undefined, dire
 function findFollowingSubject({ reading }: CueMatch, directNouns: Mention[]): Mention | undefined {
   const [firstNoun] = directNouns;
   const isGiving = reading.lemma.keywords.some(({ cue }) => cue?.converseCueId);
-  const isGift = isGiving && reading.objectSuffix && directNouns.length === 1 && !firstNoun?.reading.isDefinite;
+  const isOneArgument = directNouns.slice(1).every((noun) => noun.reading.hasConjunction);
+  const isGift = isGiving && reading.objectSuffix && isOneArgument && !firstNoun?.reading.isDefinite;
   return isGift ? undefined : firstNoun;
+}
+
+/** Returns the omitted subject of a verb that opens its clause, when the last animate noun is an animal: "غراب… ثم طار". */
+function findAnimalSubject(text: ParsedText, { first, reading }: CueMatch): Mention[] {
+  if (!reading.hasConjunction && !text.tokens[first - 1]?.classes.has('conjunctions')) return [];
+  const nouns = listNounMentions(text, { first: first - MAX_TOKEN_DISTANCE, last: first - 1 });
+  const noun = nouns.filter(({ symbol }) => symbol.category === 'animals' || symbol.category === 'people').at(-1);
+  return noun?.symbol.category === 'animals' ? [noun] : [];
 }
 
 function findArguments(text: ParsedText, verb: CueMatch, prepositions: PrepositionCases): VerbArguments {
   const { cue, reading } = verb;
   const followingNouns = listFollowingNouns(text, verb, prepositions);
   const directNouns = followingNouns.filter(({ cases }) => cases.includes('accusative')).map(({ mention }) => mention);
-  const precedingNoun = findPrecedingNoun(text, verb);
+  const adjacentNoun = findPrecedingNoun(text, verb);
+  const precedingNoun = adjacentNoun && findHeadNoun(text, adjacentNoun, prepositions);
   const isAgentDreamer = isDreamerAgent(verb, precedingNoun, directNouns);
   const subject = reading.person === 'first' ? undefined : (precedingNoun ?? findFollowingSubject(verb, directNouns));
   const findOmitted = (): Mention[] => findAntecedent(text, verb.first, cue, prepositions);
 
   const next = getAdjacentToken(text.tokens, verb.last, 1);
   const hasUnknownSubject = next && !next.isFunctionWord && !next.bestReading;
-  const omittedAgents = subject || isAgentDreamer || hasUnknownSubject ? [] : findOmitted();
+  const isSubjectOmitted = !subject && !isAgentDreamer && !hasUnknownSubject;
+  const antecedents = isSubjectOmitted ? findOmitted() : [];
+  const omittedAgents = isSubjectOmitted && antecedents.length === 0 ? findAnimalSubject(text, verb) : antecedents;
+  const hasOtherVictim =
+    DREAMER_OBJECT_CUE_IDS.has(cue.id) &&
+    reading.objectSuffix !== 'dreamer' &&
+    directNouns.some((noun) => noun !== subject && noun.symbol.category === 'people');
+  if (hasOtherVictim) return { isAgentDreamer, agents: [], objects: [] };
   const agents = subject ? [subject] : omittedAgents;
 
   const objects = followingNouns
@@ -114,6 +148,7 @@ function startsClause({ classes, bestReading, isFunctionWord, text, folded }: To
 export const arabicSyntax: Syntax = {
   isHeadFinal: false,
   adjectivePosition: 'afterNoun',
+  reviseReadings,
   fitsPhrase,
   startsClause,
   findArguments,
