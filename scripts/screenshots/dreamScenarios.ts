@@ -43,6 +43,10 @@ async function captureDreamFlow(driver: Driver): Promise<void> {
   }
   await driver.pressControl(t('cards.showText'), 'switch');
   await driver.captureWindow('card-without-text');
+  await driver.pressControl(t('cards.share'));
+  await driver.page.getByAltText('Shared card').waitFor();
+  await driver.captureWindow('card-shared');
+  await driver.page.getByAltText('Shared card').click();
   await driver.configureServices(({ cardSharer }) => (cardSharer.shouldFailCapture = true));
   await driver.pressControl(t('cards.share'));
   await driver.captureWindow('card-failed');
@@ -70,6 +74,11 @@ async function captureUnusualDreams(driver: Driver): Promise<void> {
   await driver.captureFullLength('dream-result-longest');
   await driver.pressControl(t('dreams.createCard'));
   await driver.captureWindow('card-longest');
+
+  await driver.openPath('/dreams/new');
+  await driver.captureWindow('dream-input-restored');
+  await driver.pressControl(t('dreams.restored.startNew'));
+  await driver.captureWindow('dream-input-start-new-dialog');
 }
 
 async function captureDictionary(driver: Driver): Promise<void> {
