@@ -72,6 +72,7 @@ const cueSchema = z.strictObject({
   verbKeywords: verbKeywordsSchema.optional(),
   objectCases: z.array(z.enum(GRAMMATICAL_CASES)).optional(),
   converseCueId: z.string().optional(),
+  isAimedAtDreamer: z.boolean().optional(),
 });
 
 function listSchemaErrors(records: { id: string }[], schema: z.ZodType): string[] {

@@ -37,4 +37,6 @@ export interface Cue {
   objectCases?: GrammaticalCase[];
   /** The cue that the object gets when the agent is not the dreamer: `receive` for `give`. */
   converseCueId?: string;
+  /** A `subject` cue that does not apply when its object is another person or an animal: "the dog bit a cat". */
+  isAimedAtDreamer?: boolean;
 }

@@ -22,16 +22,19 @@ const MARKER_WORDS: Record<LatinLocale, Set<string>> = {
   tr: createWordSet(`ben beni bana benim benimle bende cok degil degildi yok yoktu icin gibi kadar ama fakat cunku hic
     simdi nasil neden kendimi kendi annem annemi annemin esim buyuk kucuk siyah beyaz kirmizi tane sey seyler baska
     herkes birisi sanki bile yine geldim gitti gittim dun kopek yilan cocuk kiz kadin`),
-  az: createWordSet(`men meni mene menim menimle mende cox deyil deyildi yox yoxdu yoxdur ucun qeder amma lakin cunki
+  az: createWordSet(`meni mene menim menimle mende cox deyil deyildi yox yoxdu yoxdur ucun qeder amma lakin cunki
     hec indi nece niye ozumu ozum hami boyuk balaca dene idi idim imis getdi getdim dunen hemin bele hansi ilan usaq
-    ushaq gorurem gorurdum`),
+    ushaq gorurem gorurdum chox hech uchun nese kimse chorek corek pul pisik heyetde teze yeke dalinca dalimca`),
 };
 
-/** Stems and endings of folded words. Turkish has no q or x, and only Turkish has the present tense in -yor. */
+/**
+ * Stems and endings of folded words. Turkish has no q or x, and only Turkish has the present tense in -yor. A q is no
+ * evidence in the Arabic names that English spells with it.
+ */
 const MARKER_PATTERNS: Record<LatinLocale, RegExp> = {
   en: /..(?:ing|tion|ght)$|^(?:th|wh)/,
   tr: /^ruya|[iu]yo(?:r|dum|du$)|m[iu]st[iu]m?$/,
-  az: /^yuxu|q(?!u[aeio])|^x[aeiou]|[aiou]x[dmlai][aiu]|[iu]r[ae]m$|m[iu]s[ae]m$|m[iu]sd[iu]m?$/,
+  az: /^yuxu|^(?!quran|qatar|qibla|iraq).*q(?!u[aeio])|^x[aeiou]|[aiou]x[dmlai][aiu]|[iu]r[ae]m$|[aeiou].+[iu]b$|m[iu]s[ae]m$|m[iu]sd[iu]m?$/,
 };
 
 /** The words for "dream" settle a text on their own. */

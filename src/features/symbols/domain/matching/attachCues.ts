@@ -2,7 +2,7 @@ import type { DreamSymbol } from '../dreamSymbol';
 import { findDescribedNouns } from './findDescribedNouns';
 import type { Lexicon } from './lexicon';
 import { getClauseRange, hasOverlap } from './neighbors';
-import { hasConditionalMeaning, listNounMentions } from './nounPhrases';
+import { hasConditionalMeaning, isAnimate, listNounMentions } from './nounPhrases';
 import { listOverlappingMentions } from './parsedText';
 import type { CueMatch, Mention, ParsedText } from './token';
 
@@ -18,9 +18,13 @@ interface CueTargets {
   mentions: Mention[];
 }
 
+function hasOtherVictim(agents: Mention[], objects: Mention[]): boolean {
+  return objects.some((object) => isAnimate(object) && agents.every(({ symbol }) => symbol !== object.symbol));
+}
+
 function findVerbTargets(text: ParsedText, match: CueMatch, { grammar, prepositions }: Lexicon): CueTargets {
   const { isAgentDreamer, agents, objects } = grammar.findArguments(text, match, prepositions);
-  const { id, role, converseCueId } = match.cue;
+  const { id, role, converseCueId, isAimedAtDreamer } = match.cue;
   switch (role) {
     case 'object':
       return { cueId: isAgentDreamer ? id : converseCueId, mentions: objects };
@@ -31,7 +35,7 @@ function findVerbTargets(text: ParsedText, match: CueMatch, { grammar, prepositi
     case 'state':
       return { cueId: id, mentions: objects.length > 0 ? objects : agents };
     default:
-      return { cueId: id, mentions: agents };
+      return { cueId: id, mentions: isAimedAtDreamer && hasOtherVictim(agents, objects) ? [] : agents };
   }
 }
 
@@ -52,11 +56,15 @@ function attachCue(text: ParsedText, match: CueMatch, lexicon: Lexicon): Attachm
   // "Dead" in "my dead father" names the dead person; it does not say that the father dies in the dream.
   if (text.mentionsByIndex[match.first]?.some(({ symbol }) => symbol === lexicon.deadPersonSymbol)) return [];
 
-  const { cueId, mentions: targets } = findTargets(text, match, lexicon);
+  // An adjective inside a compound noun describes only that noun: "baby boy".
+  const isInsideNoun = enclosing && !enclosing.keyword.isVerb && !match.keyword.isVerb && match.cue.role === 'state';
+  const { cueId, mentions: targets } = isInsideNoun
+    ? { cueId: match.cue.id, mentions: [] }
+    : findTargets(text, match, lexicon);
   // A target is extended to the mentions that overlap it, so that "my late father smiled" reaches both symbols.
   const related = targets.flatMap((target) => listOverlappingMentions(text, target));
   // The verb of a phrase is a cue of the phrase's own symbol: "cut my hair".
-  if (enclosing?.keyword.isVerb) related.push(enclosing);
+  if (isInsideNoun || enclosing?.keyword.isVerb) related.push(enclosing);
   // A state that describes no noun describes the action of its clause: "crying loudly".
   if (targets.length === 0 && match.cue.role === 'state') {
     const clauseMentions = listOverlappingMentions(text, getClauseRange(text.tokens, match.first));

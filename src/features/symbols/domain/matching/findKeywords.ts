@@ -23,6 +23,14 @@ function findPhraseReading(token: Token, keyword: Keyword, position: number, gra
   );
 }
 
+/** Whether the token at `index` is the object between the verb of a cue and its particle: "put the fire out". */
+function isSeparatingObject(tokens: Token[], index: number, { cue, isVerb, pattern }: Keyword): boolean {
+  if (!cue || !isVerb || pattern.length !== 2 || !tokens[index + 1]?.classes.has('separableParticles')) return false;
+  const successor = tokens[index + 2];
+  const isPreposition = successor?.boundary === 'none' && successor.classes.has('determiners');
+  return !isPreposition && Boolean(tokens[index - 1]?.classes.has('phraseFillers'));
+}
+
 /** Matches the words of `keyword` after the first. A verb phrase may be interrupted by fillers: "cut my hair". */
 function matchPhrase(tokens: Token[], start: KeywordMatch, grammar: Grammar): KeywordMatch | undefined {
   const { keyword, first } = start;
@@ -40,7 +48,7 @@ function matchPhrase(tokens: Token[], start: KeywordMatch, grammar: Grammar): Ke
       if (isHeadLast) reading = wordReading;
     } else if (keyword.isVerb && fillerCount < MAX_FILLER_COUNT && token.classes.has('phraseFillers')) {
       fillerCount += 1;
-    } else {
+    } else if (!isSeparatingObject(tokens, last, keyword)) {
       return undefined;
     }
   }

@@ -29,6 +29,8 @@ export interface VerbArguments {
   isAgentDreamer: boolean;
   /** The mentions that perform the action. */
   agents: Mention[];
+  /** The agent is a thing without a mention: "it flew away", "bombs were falling". */
+  isAgentInanimate?: boolean;
   /** The mentions that undergo it. */
   objects: Mention[];
 }

@@ -3,11 +3,12 @@ import type { SymbolMatch } from '@/core/interpretation';
 import { analyzeText } from './analyzeText';
 import { attachCues } from './attachCues';
 import { resolveDeceasedPersons } from './deceasedPersons';
+import { resolveEarlierDeaths } from './earlierDeaths';
 import { findKeywords } from './findKeywords';
 import type { Lexicon } from './lexicon';
-import { isAbsent, isOnlyIntended, isPredicateNegated } from './negation';
+import { isAbsent, isOnlyCompared, isOnlyIntended, isPredicateNegated } from './negation';
 import { createParsedText } from './parsedText';
-import { hasImpersonalSubject } from './personalActions';
+import { hasImpersonalSubject, isChaseOfOther, isDeviceFailure } from './personalActions';
 import { rankMatches } from './rankMatches';
 import { resolveCues } from './resolveCues';
 import { resolveSymbols } from './resolveSymbols';
@@ -19,13 +20,21 @@ export function matchSymbols(text: string, lexicon: Lexicon): SymbolMatch[] {
   const { mentions, phrases } = resolveSymbols(tokens, candidates, lexicon);
   const scope = { tokens, phrases, lexicon };
 
-  const presentMentions = resolveDeceasedPersons(tokens, mentions, candidates, lexicon).filter((mention) =>
-    mention.keyword.isVerb ? !isPredicateNegated(scope, mention) : !isAbsent(scope, mention),
+  const resolvedMentions = resolveDeceasedPersons(tokens, mentions, candidates, lexicon);
+  const presentMentions = resolveEarlierDeaths(tokens, resolvedMentions, lexicon).filter((mention) =>
+    mention.keyword.isVerb
+      ? !isPredicateNegated(scope, mention)
+      : !isAbsent(scope, mention) && !isOnlyCompared(scope, mention),
   );
   const cues = resolveCues(tokens, candidates, phrases, lexicon).filter(
     (cue) => !isPredicateNegated(scope, cue) && !isOnlyIntended(scope, cue),
   );
   const parsedText = createParsedText(tokens, presentMentions);
-  const shownMentions = presentMentions.filter((mention) => !hasImpersonalSubject(parsedText, mention, lexicon));
+  const shownMentions = presentMentions.filter(
+    (mention) =>
+      !hasImpersonalSubject(parsedText, mention, lexicon) &&
+      !isChaseOfOther(parsedText, mention, lexicon) &&
+      !isDeviceFailure(parsedText, mention, lexicon),
+  );
   return rankMatches(tokens, shownMentions, attachCues(parsedText, shownMentions, cues, lexicon));
 }

@@ -35,13 +35,22 @@ export function isPredicateNegated(scope: NegationScope, match: KeywordMatch): b
 /** Whether an action is only wanted or attempted: "tried to bite me", "öldürmek istedim". */
 export function isOnlyIntended(scope: NegationScope, match: KeywordMatch): boolean {
   const [origin, step] = getOrigin(scope, match);
-  const index = skipTokens(
-    scope.tokens,
-    origin,
-    step,
-    ({ classes, isFunctionWord }) => isFunctionWord && !classes.has('intentWords') && classes.has('auxiliaries'),
-  );
+  const index = skipTokens(scope.tokens, origin, step, ({ classes, isFunctionWord }, tokenIndex) => {
+    if (!isFunctionWord || classes.has('intentWords')) return false;
+    // The dreamer can stand before the auxiliary: "told me to kill it".
+    const precedesAuxiliary = step === -1 && scope.tokens[tokenIndex + 1]?.classes.has('auxiliaries');
+    return classes.has('auxiliaries') || Boolean(precedesAuxiliary && classes.has('dreamerPronouns'));
+  });
   return scope.tokens[index]?.classes.has('intentWords') ?? false;
+}
+
+/** Whether a thing only describes the manner of an action: "ash fell like snow", but not "it looked like a snake". */
+export function isOnlyCompared({ tokens }: NegationScope, { first }: KeywordMatch): boolean {
+  const index = tokens[first - 1]?.classes.has('determiners') ? first - 2 : first - 1;
+  if (!tokens[index]?.classes.has('comparisonWords')) return false;
+  const verb = getAdjacentToken(tokens, index, -1);
+  if (!verb || verb.classes.has('linkingWords')) return false;
+  return verb.bestReading?.lemma.keywords.some(({ isVerb, symbol }) => isVerb && symbol) ?? false;
 }
 
 /** Whether the token at `index` follows an Arabic preposition of place: "لم يكن في البئر ماء". */

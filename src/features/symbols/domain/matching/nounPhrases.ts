@@ -10,6 +10,11 @@ export function hasConditionalMeaning(symbol: DreamSymbol, cueId: string | undef
   return symbol.conditionalMeanings?.some((meaning) => meaning.cueId === cueId) ?? false;
 }
 
+/** Whether `mention` is a person or an animal that is not a possessor. */
+export function isAnimate({ symbol, reading }: Mention): boolean {
+  return (symbol.category === 'people' || symbol.category === 'animals') && reading.case !== 'genitive';
+}
+
 export function acceptsObjectCase(cue: CueFrame, cases: GrammaticalCase[]): boolean {
   return (cue.objectCases ?? DEFAULT_OBJECT_CASES).some((objectCase) => cases.includes(objectCase));
 }

@@ -1,6 +1,7 @@
 import type { KeywordCandidates } from './findKeywords';
 import { passesHomographRules } from './homographs';
 import type { Lexicon } from './lexicon';
+import { hasConditionalMeaning } from './nounPhrases';
 import type { ResolvedSymbols } from './resolveSymbols';
 import type { CueMatch, KeywordMatch, Token } from './token';
 
@@ -15,11 +16,17 @@ function toCueMatches(matches: KeywordMatch[]): CueMatch[] {
   return cueMatches;
 }
 
-/** A word of an ignored phrase or of a compound noun is not a cue: "fell asleep", "the Black Stone". */
+/**
+ * A word of an ignored phrase or of a compound noun is not a cue: "fell asleep", "the Black Stone". The exception is a
+ * state for which the compound's own symbol has a meaning: "baby boy".
+ */
 function isInsideOtherPhrase(match: CueMatch, phrases: ResolvedSymbols['phrases']): boolean {
   const phrase = phrases[match.first];
   if (!phrase || match.cue.role === 'circumstance') return false;
-  return !phrase.keyword.symbol || (!phrase.keyword.isVerb && !match.keyword.isVerb);
+  const { symbol, isVerb } = phrase.keyword;
+  if (!symbol) return true;
+  if (isVerb || match.keyword.isVerb) return false;
+  return match.cue.role !== 'state' || !hasConditionalMeaning(symbol, match.cue.id);
 }
 
 /** Returns the cues of the text. One word can be several cues ("fell"), but a cue phrase wins over its words. */

@@ -93,7 +93,7 @@ export interface Mention extends KeywordMatch {
 }
 
 /** The part of a cue that decides which nouns it can attach to. */
-export type CueFrame = Pick<Cue, 'id' | 'role' | 'objectCases' | 'converseCueId'>;
+export type CueFrame = Pick<Cue, 'id' | 'role' | 'objectCases' | 'converseCueId' | 'isAimedAtDreamer'>;
 
 export interface CueMatch extends KeywordMatch {
   cue: CueFrame;

@@ -13,7 +13,11 @@ const { describeMatches } = createMatcher('en', {
   killing: { verbKeywords: ['kill'], category: 'actions', weight: 2 },
   black: { keywords: ['black'], category: 'colors', weight: 2 },
   tooth: { keywords: ['tooth'], cueIds: ['fall-out'] },
-  water: { keywords: ['water'], cueIds: ['clear', 'drink'] },
+  water: { keywords: ['water'], cueIds: ['clear', 'drink', 'walk', 'wash'] },
+  fire: { keywords: ['fire'], cueIds: ['extinguish'] },
+  baby: { keywords: ['baby', 'baby boy'], cueIds: ['male'], category: 'people' },
+  death: { verbKeywords: ['die'], category: 'events' },
+  'being-chased': { verbKeywords: ['chase'], category: 'actions', weight: 2 },
   well: { keywords: ['well'], cueIds: ['fall-into'] },
   rose: { keywords: ['rose'] },
   ring: { keywords: ['ring'], cueIds: ['lose'] },
@@ -24,6 +28,7 @@ const { describeMatches } = createMatcher('en', {
   'wedding-ring': { keywords: ['wedding ring'] },
   ice: { keywords: ['ice'] },
   phone: { keywords: ['phone'] },
+  lamp: { keywords: ['torch'] },
   bread: { keywords: ['bread'], cueIds: ['eat', 'give', 'receive'] },
   honey: { keywords: ['honey'], cueIds: ['eat'] },
   mirror: { keywords: ['mirror'], cueIds: ['break'] },
@@ -143,6 +148,9 @@ it.each([
 
 it.each([
   ['The birds were flying', ['bird']],
+  ['I saw a bird and it flew away', ['bird']],
+  ['Bombs were falling', []],
+  ['My torch was dying', ['lamp']],
   ['My father was flying', ['father', 'flying']],
 ])('leaves out a personal action of an animal or a thing: %s', expectMatches);
 
@@ -159,3 +167,41 @@ it.each([
   ['My dead father gave me bread', ['dead-person+bestow', 'father', 'bread+receive']],
   ['A dead fish', ['fish+die']],
 ])('reads a late relative as two symbols: %s', expectMatches);
+
+it.each([
+  ['I was walking on water', ['water+walk']],
+  ['I was walking beside clear water', ['water+clear']],
+  ['I was walking in front of the water', ['water']],
+])('does not read a place nearby as the place of the action: %s', expectMatches);
+
+it.each([
+  ['I drank clean water', ['water+drink+clear']],
+  ['I ate the honey bread', ['honey', 'bread+eat']],
+  ['I saw a baby boy', ['baby+male']],
+])('reads a noun phrase as a whole: %s', expectMatches);
+
+it.each([
+  ['I put the fire out', ['fire+extinguish']],
+  ['I put the fire out the door', ['fire']],
+])('finds an object between a verb and its particle: %s', expectMatches);
+
+it.each([
+  ['Someone came and killed the snake', ['snake', 'killing']],
+  ['He told me to kill the snake', ['snake', 'killing']],
+  ['The snake bit my father', ['snake', 'father']],
+  ['The snake was going to bite me', ['snake']],
+  ['The dog chased a cat', ['dog', 'cat']],
+  ['I chased a cat', ['cat']],
+])('does not attribute to the dreamer what did not happen to the dreamer: %s', expectMatches);
+
+it.each([
+  ['My father died two years ago and I saw him smiling', ['dead-person+smile', 'father+smile']],
+  ['My father died in 2019', ['dead-person', 'father']],
+  ['My father died', ['father+die', 'death']],
+  ['I saw my cat. She died last year', ['cat']],
+])('tells an earlier death from a death in the dream: %s', expectMatches);
+
+it.each([
+  ['I flew like a bird', ['flying']],
+  ['It looked like a snake', ['snake']],
+])('leaves out a thing to which an action is only compared: %s', expectMatches);

@@ -1,5 +1,5 @@
 import type { PrepositionCases, Syntax, VerbArguments } from '../../matching/grammar';
-import { getClauseRange, MAX_TOKEN_DISTANCE, NOT_FOUND, skipTokens } from '../../matching/neighbors';
+import { MAX_TOKEN_DISTANCE, NOT_FOUND, skipTokens } from '../../matching/neighbors';
 import {
   acceptsObjectCase,
   findAntecedent,
@@ -7,8 +7,9 @@ import {
   isNounPrefix,
   isVerbToken,
 } from '../../matching/nounPhrases';
-import type { CueMatch, Mention, ParsedText, Token } from '../../matching/token';
+import type { CueMatch, Mention, ParsedText } from '../../matching/token';
 import { reviseReadings } from './partOfSpeech';
+import { isAdverb, isInanimateSubject, isSubject } from './subjects';
 
 interface VerbContext {
   text: ParsedText;
@@ -18,14 +19,11 @@ interface VerbContext {
 
 interface Referent {
   isDreamer: boolean;
+  isInanimate?: boolean;
   mentions: Mention[];
 }
 
 const DREAMER: Referent = { isDreamer: true, mentions: [] };
-
-function isAdverb({ classes, folded, bestReading }: Token): boolean {
-  return classes.has('adverbs') || (!bestReading && folded.endsWith('ly'));
-}
 
 /** Resolves the noun or pronoun at token `index`. "It" is not a person, and "he" is a person or an animal. */
 function resolveReferent({ text, verb, prepositions }: VerbContext, index: number): Referent {
@@ -33,26 +31,14 @@ function resolveReferent({ text, verb, prepositions }: VerbContext, index: numbe
   const mention = text.nounMentions[index];
   if (mention) return { isDreamer: false, mentions: [mention] };
   if (classes?.has('dreamerPronouns')) return DREAMER;
-  if (!classes?.has('pronouns')) return { isDreamer: false, mentions: [] };
+  const isInanimate = isInanimateSubject(text, index, prepositions);
+  if (!classes?.has('pronouns')) return { isDreamer: false, isInanimate, mentions: [] };
 
   const isCandidate = ({ symbol: { category }, reading }: Mention): boolean =>
     classes.has('personPronouns')
       ? ['people', 'animals', 'worship'].includes(category)
       : category !== 'people' || Boolean(reading.isPlural) || text.tokens[index]?.folded !== 'it';
-  return { isDreamer: false, mentions: findAntecedent(text, index, verb.cue, prepositions, isCandidate) };
-}
-
-/** Whether the token at `index` is a noun or a pronoun that a finite verb or an auxiliary follows. */
-function isSubject({ text, prepositions }: VerbContext, index: number): boolean {
-  const { tokens, nounMentions } = text;
-  const mention = nounMentions[index];
-  const classes = tokens[index]?.classes;
-  if (mention && findPreposition(text, mention, prepositions) !== undefined) return false;
-  if (!mention && !classes?.has('dreamerPronouns') && !classes?.has('pronouns')) return false;
-  if (index === getClauseRange(tokens, index).first) return true;
-  const next = tokens[skipTokens(tokens, index, 1, isAdverb)];
-  const isAuxiliary = next?.classes.has('auxiliaries') && next.folded !== 'to';
-  return isAuxiliary || (isVerbToken(next) && next?.bestReading?.verbForm !== 'participle');
+  return { isDreamer: false, isInanimate, mentions: findAntecedent(text, index, verb.cue, prepositions, isCandidate) };
 }
 
 /** Returns the subject that a clause without one shares with an earlier clause: "a snake came and bit me". */
@@ -62,7 +48,7 @@ function findSharedSubject(context: VerbContext): Referent {
   const sentenceIndex = tokens[verb.first]?.sentenceIndex;
   for (let index = verb.first - 1; index > verb.first - 2 * MAX_TOKEN_DISTANCE; index -= 1) {
     if (tokens[index]?.sentenceIndex !== sentenceIndex) break;
-    if (isSubject(context, index)) return resolveReferent(context, index);
+    if (isSubject(text, index, context.prepositions)) return resolveReferent(context, index);
   }
   return DREAMER;
 }
@@ -123,6 +109,8 @@ function findObjects(context: VerbContext): Mention[] {
   if (verb.last > verb.first + 1 && text.tokens[verb.first + 1]?.classes.has('pronouns')) {
     return resolveReferent(context, verb.first + 1).mentions;
   }
+  const innerObject = verb.last > verb.first + 1 ? text.nounMentions[verb.last - 1] : undefined;
+  if (innerObject) return [innerObject];
   const index = skipTokens(text.tokens, verb.last, 1, (token) => {
     const isRecipient =
       token.classes.has('dreamerPronouns') || (!!verb.cue.converseCueId && token.classes.has('personPronouns'));
@@ -134,7 +122,11 @@ function findObjects(context: VerbContext): Mention[] {
 
   const headIndex = findNounPhraseHead(context, cases ? index : index - 1);
   const object = text.nounMentions[headIndex];
-  return object ? [object, ...findFurtherObjects(context, object)] : resolveReferent(context, headIndex).mentions;
+  if (!object) return resolveReferent(context, headIndex).mentions;
+  const furtherObjects = findFurtherObjects(context, object);
+  // The object in "I ate the chicken soup" is the last noun of the compound.
+  const isCompound = !verb.cue.converseCueId && furtherObjects[0]?.first === object.last + 1;
+  return isCompound ? furtherObjects : [object, ...furtherObjects];
 }
 
 function isPassive({ text, verb }: VerbContext): boolean {
@@ -150,6 +142,11 @@ function findPassiveAgent(context: VerbContext): Referent | undefined {
 }
 
 function findArguments(text: ParsedText, verb: CueMatch, prepositions: PrepositionCases): VerbArguments {
+  // "Clean" in "I drank clean water" is the adjective, although the verb has the same form.
+  const isOtherPartOfSpeech = text.tokens[verb.first]?.bestReading?.lemma.isVerb === false;
+  if (isOtherPartOfSpeech && verb.first === verb.last && verb.reading.verbForm === 'base') {
+    return { isAgentDreamer: false, agents: [], objects: [] };
+  }
   const context = { text, verb, prepositions };
   const subject = findSubject(context);
   const objects = findObjects(context);
@@ -165,9 +162,19 @@ function findArguments(text: ParsedText, verb: CueMatch, prepositions: Prepositi
       };
     }
   }
+  // The dreamer is not the giver in "and gave me a ring", whatever subject was found.
+  if (verb.cue.converseCueId && subject.isDreamer && text.tokens[verb.last + 1]?.folded === 'me') {
+    return { isAgentDreamer: false, agents: [], objects };
+  }
   // A participle before a noun describes it: "a barking dog", "a stolen car".
   const noun = text.tokens[verb.first - 1]?.classes.has('nounSignals') ? text.nounMentions[verb.last + 1] : undefined;
-  if (!noun) return { isAgentDreamer: subject.isDreamer, agents: subject.mentions, objects };
+  if (!noun)
+    return {
+      isAgentDreamer: subject.isDreamer,
+      isAgentInanimate: subject.isInanimate,
+      agents: subject.mentions,
+      objects,
+    };
   const isPastParticiple = verb.reading.verbForm === 'past';
   return { isAgentDreamer: false, agents: isPastParticiple ? [] : [noun], objects: isPastParticiple ? [noun] : [] };
 }

@@ -14,6 +14,10 @@ const { describeMatches } = createMatcher('az', {
   stone: { keywords: ['daş'] },
   key: { keywords: ['açar'], cueIds: ['lose'] },
   tooth: { keywords: ['diş'], cueIds: ['fall-out'] },
+  palm: { keywords: ['ovuc'] },
+  iron: { keywords: ['dəmir'] },
+  blood: { keywords: ['qan'] },
+  sleeping: { verbKeywords: ['yatmaq'], category: 'actions' },
   lightning: { keywords: ['ildırım'] },
   river: { keywords: ['çay'] },
   tea: { contextKeywords: { çay: ['içmək', 'stəkan'] } },
@@ -41,10 +45,21 @@ it.each([
 ])('reads a verb in any tense: %s', expectMatches);
 
 it.each([
+  ['Qardaşımgilə getdik', ['brother']],
+  ['Açar atamdadı', ['key', 'father']],
+  ['İlan qaradı', ['snake+black']],
+  ['Gördüyüm ilanıydı', ['snake']],
+  ['Uçsam da qorxurdum', ['flying']],
+  ['Uçmax istəyirdim', ['flying']],
+  ['Ovcuma baxdım', ['palm']],
+])('reads colloquial and irregular forms: %s', expectMatches);
+
+it.each([
   ['İLDIRIM ÇAXIRDI', ['lightning']],
   ['Ilan gordum yuxuda', ['snake']],
   ['yuxuda usaq gordum', ['child']],
   ['ushaq chorek istedi', ['child', 'bread']],
+  ['uwaq geldi', ['child']],
 ])('reads capitals, plain letters and digraphs: %s', expectMatches);
 
 it.each([
@@ -53,6 +68,8 @@ it.each([
   ['Atam mənə baxırdı', ['father']],
   ['Sonra ata mindim', ['horse']],
   ['Nəticəni elan etdilər', []],
+  ['atam hec ne demir', ['father']],
+  ['Hasarı atladı', []],
 ])('settles homographs: %s', expectMatches);
 
 it.each([
@@ -64,7 +81,14 @@ it.each([
   ['Orada ilan yox idi', []],
   ['İlan deyildi, it idi', ['dog']],
   ['Uça bilmirdim', []],
+  ['Yerindən qan gəlmədi', []],
 ])('leaves out what is absent or negated: %s', expectMatches);
+
+it.each([
+  ['Dünən yatdım, gördüm ki it gəlir', ['dog']],
+  ['İki uşaq anasıyam', []],
+  ['Hər yer qar kimi idi', []],
+])('leaves out the dream frame, self-introductions and similes: %s', expectMatches);
 
 it.each([
   ['Qara ilanı öldürdüm', ['snake+kill+black']],
@@ -75,7 +99,7 @@ it.each([
   ['Çörək yeyirdim', ['bread+eat']],
 ])('attaches cues: %s', expectMatches);
 
-it.each([['Rəhmətlik atam gəlmişdi', ['dead-person', 'father']]])(
-  'reads a late relative as two symbols: %s',
-  expectMatches,
-);
+it.each([
+  ['Rəhmətlik atam gəlmişdi', ['dead-person', 'father']],
+  ['Ölmüş qardaşım gəldi', ['dead-person', 'brother']],
+])('reads a late relative as two symbols: %s', expectMatches);

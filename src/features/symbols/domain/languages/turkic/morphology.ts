@@ -4,7 +4,7 @@ import { appendValue } from '../../matching/multimap';
 import type { Inflection, Lemma, Reading, Word } from '../../matching/token';
 import { cleanWord, foldWord } from '../../matching/tokenize';
 import { getStemPhonology, isVowel } from './phonology';
-import { listNounStems, listVerbStems, removePossessiveSuffix, type Stem } from './stems';
+import { isCausativeForm, listNounStems, listVerbStems, removePossessiveSuffix, type Stem } from './stems';
 import type { TurkicLocale } from './suffixes';
 import { createSuffixParser } from './suffixParser';
 
@@ -16,6 +16,8 @@ const CIRCUMFLEX_PATTERN = /[âîûä']/g;
 const PLAIN_LETTERS: Record<string, string> = { â: 'a', î: 'i', û: 'u', ä: 'ə', "'": '' };
 const DIGRAPH_PATTERN = /[scg]h|w/g;
 const DIGRAPH_LETTERS: Record<string, string> = { sh: 'ş', ch: 'ç', gh: 'ğ', w: 'ş' };
+/** "Öldürmeden" is the negative converb "without killing", not the ablative of the verbal noun. */
+const NEGATIVE_CONVERB_PATTERN = /m[ae]d[ae]n$/;
 const INFINITIVE_PATTERN = /..m[aeə][kq]$/;
 /** Nouns that end like an infinitive. In a list of context words they are read as nouns. */
 const INFINITIVE_LIKE_NOUNS = new Set(['ekmek', 'parmak', 'barmaq', 'ırmak', 'kaymak', 'qaymaq', 'çakmak', 'yamaq']);
@@ -23,6 +25,8 @@ const INFINITIVE_LIKE_NOUNS = new Set(['ekmek', 'parmak', 'barmaq', 'ırmak', 'k
 /** A short word that omits a special letter which its writer could type is another word: tas is not taş. */
 const MAX_STRICT_STEM_LENGTH = 4;
 const MAX_STRICT_WORD_LENGTH = 7;
+/** A word of any length that starts with "öl" (die) is strict, because "ol" (become) has the same forms. */
+const DIE_VERB_STEM = 'öl';
 const OMITTED_LETTER_COST = 0.1;
 /** "Attım" is the verb "I threw" rather than the noun predicate "I was a horse". */
 const COPULA_COST = 1.5;
@@ -40,7 +44,9 @@ function normalizeWord(word: string, locale: TurkicLocale): string {
         .replace(/İ/g, 'i')
         .replace(CAPITAL_PATTERN, (letters) => letters.toLowerCase())
         .replace(CIRCUMFLEX_PATTERN, (letter) => PLAIN_LETTERS[letter] ?? letter);
-  return locale === 'az' ? text.replace(DIGRAPH_PATTERN, (digraph) => DIGRAPH_LETTERS[digraph] ?? digraph) : text;
+  if (locale === 'az') return text.replace(DIGRAPH_PATTERN, (digraph) => DIGRAPH_LETTERS[digraph] ?? digraph);
+  // "Bi" is the colloquial spelling of the indefinite article.
+  return text === 'bi' || text === 'bI' ? 'bir' : text;
 }
 
 /** Returns the special letters that the writer of `text` could type. A text in capitals cannot show ı. */
@@ -95,7 +101,9 @@ function createAnalyzer(lemmas: Lemma[], rules: LanguageRules, locale: TurkicLoc
     const { lemma, state } = stem;
     const { length } = stem.text;
     if (stem.precedesVowel && !isVowel(folded[length])) return;
-    const isStrict = length <= MAX_STRICT_STEM_LENGTH && text.length <= MAX_STRICT_WORD_LENGTH;
+    if (locale === 'tr' && isCausativeForm(stem, folded)) return;
+    const isShort = length <= MAX_STRICT_STEM_LENGTH && text.length <= MAX_STRICT_WORD_LENGTH;
+    const isStrict = isShort || stem.text.startsWith(DIE_VERB_STEM);
     const omittedCount = countOmittedLetters(text, stem.text, isStrict ? typedLetters : '');
     if (omittedCount === undefined) return;
 
@@ -114,7 +122,8 @@ function createAnalyzer(lemmas: Lemma[], rules: LanguageRules, locale: TurkicLoc
       const stems = stemsByFoldedText.get(word.folded.slice(0, length));
       if (stems) for (const stem of stems) appendReadings(readings, word, stem, typedLetters);
     }
-    return readings;
+    const converbs = NEGATIVE_CONVERB_PATTERN.test(word.folded) ? readings.filter(({ isNegated }) => isNegated) : [];
+    return converbs.length > 0 ? converbs : readings;
   };
 }
 

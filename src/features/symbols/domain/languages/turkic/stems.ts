@@ -21,6 +21,17 @@ const POLYSYLLABIC_PATTERN = /[aeəıioöuü][^aeəıioöuü]*[aeəıioöuü]/;
 /** A compound that ends in a possessive suffix takes its cases with n: gökkuşağını, kazasında. */
 const POSSESSED_COMPOUND_PATTERN = /.{3}[ıiuü]$/;
 const INFINITIVE_SUFFIX_LENGTH = 3;
+/** Without its suffix "biri" (someone) is the indefinite article, and "ölü biri" would match "ölü bir kuş". */
+const INDEFINITE_PRONOUNS = new Set(['biri', 'birisi']);
+/** The monosyllabic Turkish verbs whose aorist suffix is -Ir. The others take -Ar. */
+const HIGH_VOWEL_AORIST_STEMS = new Set('al bil bul dur gel gör kal ol öl san var ver vur'.split(' '));
+
+/** Whether the -Ir after the Turkish verb `stem` in `foldedWord` is a causative, not an aorist: "içirdim", "düşürdü". */
+export function isCausativeForm({ lemma, text }: Stem, foldedWord: string): boolean {
+  if (!lemma.isVerb || foldedWord[text.length + 1] !== 'r') return false;
+  const vowel = foldedWord[text.length];
+  return (vowel === 'i' || vowel === 'u') && !POLYSYLLABIC_PATTERN.test(text) && !HIGH_VOWEL_AORIST_STEMS.has(text);
+}
 
 export function listNounStems(lemma: Lemma, locale: TurkicLocale, irregularStems: string[] | undefined): Stem[] {
   const { text } = lemma;
@@ -47,7 +58,7 @@ export function listVerbStems(lemma: Lemma, locale: TurkicLocale): Stem[] {
     stems.push({ lemma, text: `${text.charAt(0)}iy`, state: 'voicedVerb', precedesVowel: true });
     if (locale === 'tr')
       stems.push({ lemma, text: text.charAt(0), state: 'verbWithoutFinalVowel', precedesVowel: true });
-  } else if (locale === 'tr' && isVowel(text[text.length - 1])) {
+  } else if (isVowel(text[text.length - 1])) {
     stems.push({ lemma, text: text.slice(0, -1), state: 'verbWithoutFinalVowel', precedesVowel: true });
   }
   return stems;
@@ -55,6 +66,7 @@ export function listVerbStems(lemma: Lemma, locale: TurkicLocale): Stem[] {
 
 /** Returns the head of a compound without its possessive suffix: "kazası" gives "kaza", and "balığı" gives "balık". */
 export function removePossessiveSuffix(word: string, locale: TurkicLocale): string | undefined {
+  if (INDEFINITE_PRONOUNS.has(word)) return undefined;
   if (/[aeəıioöuü][sy][ıiuü]$/.test(word) && (word.at(-2) === 's' || word === 'suyu')) return word.slice(0, -2);
   if (!/.[^aeəıioöuü][ıiuü]$/.test(word)) return undefined;
   const stem = word.slice(0, -1);

@@ -48,24 +48,29 @@ const NEGATED: Inflection = { isNegated: true, person: 'other' };
 const NOMINALIZED: Inflection = { verbForm: 'nominalized' };
 
 const COPULAS = [
-  defineSuffix('(y)DI', '(y)dI', 'pastTense', COPULA),
+  defineSuffix('(y)DI', '(y)dI IydI', 'pastTense', COPULA),
   defineSuffix('(y)mIs', '(y)mIs', 'tense', COPULA),
   defineSuffix('DIr (y)ken', 'dIr (y)ken', 'end', COPULA),
-  defineSuffix('(y)Im (y)Iz', '(y)Am (y)Iq (y)Ik', 'end', COPULA),
+  defineSuffix('(y)Im (y)Iz', '(y)Am (y)Iq (y)Ik (y)Ix', 'end', COPULA),
 ];
+
+/** Spoken Azerbaijani -dı for -dır: evdədi. It is not in `COPULAS`, because -la and -dı spell a verb: atladı. */
+const SPOKEN_COPULA = defineSuffix('', 'dI', 'end', COPULA);
 
 const POSSESSIVES = [
   defineSuffix('(I)m (I)mIz (I)nIz', '(I)m (I)mIz (I)nIz', 'possessed', DEFINITE),
   defineSuffix('(s)I', '(s)I', 'possessedByThirdPerson', DEFINITE),
 ];
 
+/** Azerbaijani -gil follows a possessive and names a household: nənəmgildə. */
+const HOUSEHOLD = defineSuffix('', 'gil', 'possessed');
 const INSTRUMENTAL = defineSuffix('(y)lA', '(y)lA (y)lAn (y)nAn', 'predicate', { case: 'instrumental' });
 
 const CASES = [
   defineSuffix('(y)I', '(n)I', 'end', { case: 'accusative' }),
   defineSuffix('(y)A', '(y)A', 'end', { case: 'dative' }),
   defineSuffix('DA', 'dA', 'locative', { case: 'locative' }),
-  defineSuffix('DAn', 'dAn', 'predicate', { case: 'ablative' }),
+  defineSuffix('DAn', 'dAn nAn', 'predicate', { case: 'ablative' }),
   defineSuffix('(n)In', '(n)In', 'locative', { case: 'genitive' }),
   INSTRUMENTAL,
 ];
@@ -81,15 +86,16 @@ const CASES_AFTER_THIRD_PERSON = [
 
 const TENSES = [
   defineSuffix('DI', 'dI', 'pastTense', OTHER_PERSON),
+  defineSuffix('', 'sA', 'pastTense', OTHER_PERSON),
   defineSuffix('(I)yor (I)yo', '(y)Ir', 'tense', OTHER_PERSON),
   defineSuffix('mIs', 'mIs', 'tense', { person: 'other', verbForm: 'past' }),
-  defineSuffix('(y)AcAk (y)AcAg mAktA mAlI', '(y)AcAq (y)AcAk (y)AcAg (y)AcAy mAlI (y)Ib', 'tense', OTHER_PERSON),
-  defineSuffix('(y)Ip (y)ArAk (y)IncA', '(y)ArAq (y)ArAk (y)IncA (y)AndA (y)AndAn', 'end'),
+  defineSuffix('(y)AcAk (y)AcAg mAktA mAlI', '(y)AcAq (y)AcAk (y)AcAg (y)AcAy mAlI (y)Ib (y)Ip', 'tense', OTHER_PERSON),
+  defineSuffix('(y)Ip (y)ArAk (y)IncA', '(y)ArAq (y)ArAk (y)IncA (y)AndA (y)AndAn (y)AnnAn', 'end'),
   defineSuffix('(y)An', '(y)An', 'subjectParticiple', { verbForm: 'participle' }),
   defineSuffix('DIg (y)AcAg', 'dIg dIy dIq (y)AcAg (y)AcAy', 'objectParticiple', NOMINALIZED),
   defineSuffix('DIklArI', 'dIqlArI dIklArI', 'possessedByThirdPerson', { verbForm: 'nominalized', person: 'other' }),
-  defineSuffix('DIktAn DIkcA', 'dIqdAn dIkdAn dIqcA dIkcA', 'end'),
-  defineSuffix('mAk', 'mAq mAk mAg mAy', 'infinitive', NOMINALIZED),
+  defineSuffix('DIktAn DIkcA', 'dIqdAn dIkdAn dIqdA dIkdA dIqcA dIkcA', 'end'),
+  defineSuffix('mAk', 'mAq mAk mAg mAy mAx', 'infinitive', NOMINALIZED),
   defineSuffix('mA', 'mA', 'verbalNoun', NOMINALIZED),
 ];
 
@@ -105,7 +111,7 @@ const VERB_ENDINGS = [
 
 const CONJUNCTION = defineSuffix('ki', 'ki', 'end');
 const TENSE_COPULAS = [
-  defineSuffix('(y)DI DI', '(y)dI', 'pastTense', FINITE),
+  defineSuffix('(y)DI DI', '(y)dI IydI', 'pastTense', FINITE),
   defineSuffix('(y)mIs', '(y)mIs', 'tense', FINITE),
   defineSuffix('DIr', 'dIr', 'end', FINITE),
   defineSuffix('(y)ken', '(y)ken (y)kAn', 'end', { ...FINITE, person: undefined }),
@@ -113,16 +119,20 @@ const TENSE_COPULAS = [
 
 /** The suffixes that can follow in each state. */
 export const SUFFIXES_BY_STATE: Record<SuffixState, Suffix[]> = {
-  noun: [defineSuffix('lAr', 'lAr', 'plural', { isPlural: true }), ...POSSESSIVES, ...CASES, ...COPULAS],
+  noun: [defineSuffix('lAr', 'lAr', 'plural', { isPlural: true }), ...POSSESSIVES, ...CASES, ...COPULAS, SPOKEN_COPULA],
   plural: [...POSSESSIVES, ...CASES, ...COPULAS],
-  possessed: [...CASES, ...COPULAS],
-  possessedByThirdPerson: [...CASES_AFTER_THIRD_PERSON, ...COPULAS],
-  locative: [defineSuffix('ki kiler', 'ki kI kIlAr', 'end', { case: 'genitive' }), ...COPULAS],
+  possessed: [...CASES, ...COPULAS, HOUSEHOLD],
+  possessedByThirdPerson: [...CASES_AFTER_THIRD_PERSON, ...COPULAS, SPOKEN_COPULA, HOUSEHOLD],
+  locative: [defineSuffix('ki kiler', 'ki kI kIlAr', 'end', { case: 'genitive' }), ...COPULAS, SPOKEN_COPULA],
   predicate: COPULAS,
   verb: [defineSuffix('Il (I)n', '(y)Il (I)n', 'voicedVerb', { isPassive: true }), ...VERB_ENDINGS],
   voicedVerb: VERB_ENDINGS,
   negatedVerb: TENSES,
-  verbWithoutFinalVowel: [defineSuffix('Iyor Iyo', '', 'tense', OTHER_PERSON)],
+  // Baku speech raises the final vowel of a stem before y: ağlıyır for ağlayır.
+  verbWithoutFinalVowel: [
+    defineSuffix('Iyor Iyo', 'IyIr IyIb', 'tense', OTHER_PERSON),
+    defineSuffix('', 'IyAndA', 'end'),
+  ],
   tense: [
     defineSuffix('(y)Im (y)Iz (I)m (I)z', '(y)Am (y)Iq (y)Ik (y)Ix', 'person', { ...FINITE, ...FIRST_PERSON }),
     defineSuffix('sIn sInIz', 'sAn sInIz', 'person'),
@@ -130,7 +140,7 @@ export const SUFFIXES_BY_STATE: Record<SuffixState, Suffix[]> = {
     CONJUNCTION,
     ...TENSE_COPULAS,
   ],
-  thirdPersonPlural: TENSE_COPULAS,
+  thirdPersonPlural: [...TENSE_COPULAS, CONJUNCTION],
   pastTense: [
     defineSuffix('m k', 'm q k x', 'person', FIRST_PERSON),
     defineSuffix('n nIz lAr', 'n nIz lAr', 'person'),

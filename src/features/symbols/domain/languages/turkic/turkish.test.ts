@@ -13,7 +13,10 @@ const { describeMatches } = createMatcher('tr', {
   tree: { keywords: ['ağaç'] },
   nose: { keywords: ['burun'] },
   tooth: { keywords: ['diş'], cueIds: ['fall-out'] },
-  water: { keywords: ['su'], cueIds: ['clear', 'drink'] },
+  water: { keywords: ['su'], cueIds: ['clear', 'drink', 'walk'] },
+  head: { keywords: ['kafa'], category: 'body' },
+  car: { keywords: ['araba'], cueIds: ['buy'] },
+  village: { keywords: ['köy'], cueIds: ['exit'] },
   sea: { keywords: ['deniz'], cueIds: ['swim'] },
   well: { keywords: ['kuyu'], cueIds: ['fall-into'] },
   snow: { keywords: ['kar'] },
@@ -28,9 +31,14 @@ const { describeMatches } = createMatcher('tr', {
   face: { contextKeywords: { yüz: ['yıkamak', 'ayna'] } },
   wife: { keywords: ['karı'], category: 'people' },
   father: { keywords: ['baba'], cueIds: ['smile'], category: 'people' },
-  'dead-person': { keywords: ['rahmetli'], cueIds: ['smile', 'bestow'], category: 'people' },
+  'dead-person': {
+    keywords: ['rahmetli', 'ölmüş baba', 'ölü biri', 'ölü bir adam'],
+    cueIds: ['smile', 'bestow', 'take-away'],
+    category: 'people',
+  },
   prayer: { verbKeywords: ['namaz kılmak'] },
   flying: { verbKeywords: ['uçmak'], category: 'actions' },
+  drinking: { verbKeywords: ['içmek'], category: 'actions' },
   crying: { verbKeywords: ['ağlamak'], category: 'actions' },
   laughing: { verbKeywords: ['gülmek'], category: 'actions' },
   death: { verbKeywords: ['ölmek'], category: 'events' },
@@ -148,3 +156,53 @@ it.each([
   ['Vefat eden babam gülümsedi', ['dead-person+smile', 'father+smile']],
   ['Rahmetli babam bana ekmek verdi', ['dead-person+bestow', 'father', 'bread+receive']],
 ])('reads a late relative as two symbols: %s', expectMatches);
+
+it.each([
+  ['Ölü bi adam gördüm', ['dead-person']],
+  ['Ölü bir kuş gördüm', ['bird']],
+])('distinguishes the indefinite article from the indefinite pronoun: %s', expectMatches);
+
+it.each([
+  ['Sabah olmuş babam geldi', ['father']],
+  ['ruyamda olmus babam geldi', ['dead-person', 'father']],
+  ['aksam yemyesil olmus babam geldi', ['father']],
+])('distinguishes olmuş from ölmüş: %s', expectMatches);
+
+it.each([
+  ['Ona içirdim', []],
+  ['Her sabah içerdim', ['drinking']],
+  ['Ağlamadan anlattım', []],
+])('does not read a causative or a negative converb as the plain verb: %s', expectMatches);
+
+it.each([
+  ['Kuş gibi uçuyordum', ['flying']],
+  ['Kafayı yiyordum', []],
+  ['Çeşmeden su akmıyordu', []],
+])('omits the noun of a simile, an idiom or a negated event: %s', expectMatches);
+
+it.each([
+  ['Yılanı öldürecektim', ['snake']],
+  ['Yılan ısırır mı diye baktım', ['snake']],
+  ['Rahmetli gitmek istedi', ['dead-person']],
+])('does not attach an action that does not take place: %s', expectMatches);
+
+it.each([
+  ['Yılan kediyi ısırdı', ['snake', 'cat']],
+  ['Komşu babama ekmek verdi', ['father', 'bread']],
+  ['Bir yılan gördüm, biri beni ısırdı', ['snake']],
+  ['Eşim yılanı öldürürken baktım', ['snake']],
+])('does not attach an action of or to a third party: %s', expectMatches);
+
+it.each([
+  ['Suyun üstünde yürüdüm', ['water+walk']],
+  ['Suyun kenarında yürüdüm', ['water']],
+  ['Köydeki ağaca çıktım', ['village', 'tree']],
+  ['Yılanın kafasını ezdim', ['snake+kill', 'head']],
+  ['Araba aldım', ['car+buy']],
+])('finds the object in a postpositional, possessive or cue phrase: %s', expectMatches);
+
+it.each([
+  ['Rahmetli geldi, benden ekmek istedi', ['dead-person+take-away', 'bread']],
+  ['Bir kuş geldi, sonra uçtu', ['bird+fly']],
+  ['Deniz büyük uçmaya çalışıyorum', ['sea', 'flying']],
+])('finds an omitted subject: %s', expectMatches);
