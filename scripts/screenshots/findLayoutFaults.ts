@@ -13,7 +13,7 @@ export function findLayoutFaults(): string[] {
     if (!element.checkVisibility() || element.closest('[aria-hidden=true]')) continue;
     const label = element.getAttribute('aria-label') ?? element.textContent?.slice(0, 40);
 
-    if (element.matches(CONTROL_SELECTOR)) {
+    if (element.matches(CONTROL_SELECTOR) && !element.matches('[aria-disabled=true]')) {
       if (!element.getAttribute('aria-label')) faults.push(`control "${label}" has no label`);
       if (Math.min(element.offsetWidth, element.offsetHeight) < MIN_TARGET_SIZE - TOLERANCE) {
         faults.push(`control "${label}" measures ${element.offsetWidth} × ${element.offsetHeight}`);

@@ -63,7 +63,7 @@ async function captureNightIstikhara(driver: Driver): Promise<void> {
   await driver.captureWindow('home-open-session');
   await driver.openPath('/?now=2027-01-14T06:30');
   await driver.captureWindow('home-overdue-session');
-  await driver.pressControl(t('night.noDream'));
+  await driver.pressControl(t('night.close'));
   await driver.captureWindow('night-no-dream-dialog');
 }
 

@@ -30,12 +30,14 @@ export interface ButtonProps {
 
 export function Button({
   label,
-  variant = 'primary',
+  variant: enabledVariant = 'primary',
   icon,
   iconPosition = 'start',
   style,
   ...props
 }: ButtonProps): ReactElement {
+  // Dimmed gold looks muddy.
+  const variant = props.disabled ? 'secondary' : enabledVariant;
   const color = LABEL_COLORS[variant];
   return (
     <Touchable {...props} accessibilityLabel={label} style={[styles.button, styles[variant], style]}>

@@ -19,6 +19,6 @@ export function Notice({ text, icon = 'information-circle-outline' }: { text: st
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.md, padding: spacing.xs },
+  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.xs },
   text: { flex: 1 },
 });

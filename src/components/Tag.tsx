@@ -21,7 +21,7 @@ const TONE_COLORS: Record<Tone, { text: ColorName; background: ColorName }> = {
 export const VERDICT_APPEARANCE: Record<Verdict, { icon: IconName; tone: Tone }> = {
   favourable: { icon: 'checkmark-circle', tone: 'success' },
   neutral: { icon: 'remove-circle', tone: 'neutral' },
-  unfavourable: { icon: 'pause-circle', tone: 'gold' },
+  unfavourable: { icon: 'alert-circle', tone: 'gold' },
 };
 
 export interface TagProps {

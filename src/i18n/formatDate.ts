@@ -1,7 +1,8 @@
-import dayjs from 'dayjs';
+import dayjs, { extend } from 'dayjs';
 import 'dayjs/locale/ar';
 import 'dayjs/locale/az';
 import 'dayjs/locale/tr';
+import updateLocale from 'dayjs/plugin/updateLocale';
 
 import { toHijriDate, type HijriDate, type LocalDate } from '@/core/dates';
 import type { Locale } from '@/core/locale';
@@ -9,6 +10,13 @@ import { capitalizeText } from '@/core/text/letterCase';
 
 import { dates } from './catalogues/dates';
 import { localizeDigits } from './formatNumber';
+
+// Day.js misspells Monday with a hamza.
+extend(updateLocale);
+dayjs.updateLocale('ar', {
+  weekdays: ['الأحد', 'الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت'],
+  weekdaysShort: ['أحد', 'اثنين', 'ثلاثاء', 'أربعاء', 'خميس', 'جمعة', 'سبت'],
+});
 
 type DateStyle = keyof typeof dates.en.patterns;
 

@@ -6,6 +6,7 @@ export const colors = {
   highest: '#2A183C',
   featureStart: '#3A1C55',
   featureEnd: '#1B102D',
+  glow: 'rgba(90, 43, 115, 0.3)',
   scrim: 'rgba(4, 3, 10, 0.78)',
   pageTransparent: 'rgba(8, 7, 19, 0)',
 
@@ -23,7 +24,7 @@ export const colors = {
   goldLight: '#F3D18A',
   goldDeep: '#C8943A',
   goldTint: '#2B202B',
-  goldHighlight: '#3D2F2B',
+  goldHighlight: '#2F232C',
   success: '#62C58B',
   successTint: '#1D2A30',
   danger: '#E96B72',

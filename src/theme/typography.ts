@@ -13,6 +13,10 @@ function createArabicSerifStyle(fontSize: number, lineHeight: number): TextStyle
   return { fontFamily: fontFamilies.arabicSerif, fontSize, lineHeight, paddingHorizontal: 2 };
 }
 
+function createArabicHeadingStyle(fontSize: number, lineHeight: number): TextStyle {
+  return { ...createArabicSerifStyle(fontSize, lineHeight), fontFamily: fontFamilies.arabicSerifStrong };
+}
+
 /** Fully vowelled Arabic, in any interface language. */
 const scripture = createArabicSerifStyle(26, 52);
 
@@ -38,11 +42,11 @@ export type TextVariant = keyof typeof latinStyles;
 /** No style here sets `letterSpacing`, which breaks Arabic joining. */
 const arabicStyles: Record<TextVariant, TextStyle> = {
   scripture,
-  wordmark: createArabicSerifStyle(34, 58),
-  display: createArabicSerifStyle(34, 58),
-  title: createArabicSerifStyle(28, 46),
-  heading: createArabicSerifStyle(23, 40),
-  subheading: createArabicSerifStyle(20, 34),
+  wordmark: createArabicHeadingStyle(34, 58),
+  display: createArabicHeadingStyle(34, 58),
+  title: createArabicHeadingStyle(26, 42),
+  heading: createArabicHeadingStyle(22, 38),
+  subheading: createArabicHeadingStyle(19, 32),
   prose: createArabicSerifStyle(21, 38),
   bodyLarge: { fontFamily: fontFamilies.arabicSans, fontSize: 17, lineHeight: 31 },
   body: { fontFamily: fontFamilies.arabicSans, fontSize: 15, lineHeight: 27 },

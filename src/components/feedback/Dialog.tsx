@@ -15,6 +15,8 @@ const MAX_DIALOG_WIDTH = 380;
 interface DialogProps {
   title: string;
   message?: string;
+  /** Set above `confirmButton`, for a question with two answers. */
+  alternativeButton?: ButtonProps;
   confirmButton: ButtonProps;
   cancelLabel: string;
   /** Also called by the Android back button. */
@@ -23,7 +25,15 @@ interface DialogProps {
 }
 
 /** A modal question. It is open while it is mounted, and covers toasts: close it before showing one. */
-export function Dialog({ title, message, confirmButton, cancelLabel, onCancel, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  message,
+  alternativeButton,
+  confirmButton,
+  cancelLabel,
+  onCancel,
+  children,
+}: DialogProps): ReactElement {
   const direction = useDirection();
   const insets = useSafeAreaInsets();
   return (
@@ -40,6 +50,7 @@ export function Dialog({ title, message, confirmButton, cancelLabel, onCancel, c
             {message ? <Text color="textSecondary">{message}</Text> : null}
             {children}
             <View style={styles.buttons}>
+              {alternativeButton && <Button {...alternativeButton} />}
               <Button {...confirmButton} />
               <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
             </View>

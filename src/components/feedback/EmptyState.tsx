@@ -8,7 +8,7 @@ import { radii, sizes, spacing } from '@/theme/layout';
 import { Button, type ButtonProps } from '../Button';
 import { Text } from '../Text';
 
-const IMAGE_SIZE = 168;
+const IMAGE_SIZE = 148;
 
 interface EmptyStateProps {
   artworkName: ArtworkName;
@@ -36,13 +36,13 @@ export function EmptyState({ artworkName, title, message, shortcuts = [] }: Empt
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
   image: {
     width: IMAGE_SIZE,
     height: IMAGE_SIZE,
     alignSelf: 'center',
     marginBottom: spacing.md,
-    borderRadius: radii.full,
+    borderRadius: radii.sheet,
     borderWidth: sizes.border,
     borderColor: colors.borderGold,
   },

@@ -15,7 +15,7 @@ export function useReportWriteError(): (error: unknown) => void {
     showToast({
       tone: 'danger',
       message: t('common.saveFailed'),
-      detail: isFull ? t('common.storageFull') : undefined,
+      detail: t(isFull ? 'common.storageFull' : 'common.retryHint'),
     });
   };
 }

@@ -16,8 +16,8 @@ import { Text } from '../Text';
 /** The taller boxes stop growing and scroll inside, so the box and its caret fit above the keyboard. */
 const HEIGHTS = {
   line: { minHeight: sizes.button },
-  paragraph: { minHeight: 76, maxHeight: 200 },
-  page: { minHeight: 240, maxHeight: 240 },
+  paragraph: { minHeight: 56, maxHeight: 189 },
+  page: { minHeight: 243, maxHeight: 243 },
 };
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'multiline' | 'maxLength'> {
@@ -28,7 +28,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'multilin
   size?: keyof typeof HEIGHTS;
   error?: string;
   hint?: string;
-  /** Shows a counter. Longer text is never cut. */
+  /** Shows a counter, which a single line has only beside an error. Longer text is never cut. */
   maxCharacterCount?: number;
 }
 
@@ -98,10 +98,10 @@ export function TextField({
           onBlur={() => setIsFocused(false)}
           style={[styles.boxInput, isMultiline && styles.multilineInput, HEIGHTS[size]]}
         />
-        {maxCharacterCount !== undefined && (
+        {maxCharacterCount !== undefined && (isMultiline || error !== undefined) && (
           <View style={styles.boxFooter}>
             <Text variant="caption" color="textMuted" style={styles.hint}>
-              {hint}
+              {inputProps.value !== '' && hint}
             </Text>
             <Text variant="caption" color={error ? 'danger' : 'textMuted'}>
               {t('common.characterCount', { length: countCharacters(inputProps.value), max: maxCharacterCount })}
@@ -128,7 +128,13 @@ const styles = StyleSheet.create({
   // The box shows focus, so the input needs no outline of its own.
   input: { color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
   boxInput: { paddingHorizontal: spacing.lg },
-  multilineInput: { paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+  multilineInput: {
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+    paddingTop: 0,
+    paddingBottom: 0,
+    textAlignVertical: 'top',
+  },
   boxFooter: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -22,5 +22,5 @@ export function PrivacyCover(): ReactElement | null {
 
 const styles = StyleSheet.create({
   cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page, pointerEvents: 'none' },
-  image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: radii.full },
+  image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: radii.sheet },
 });

@@ -3,6 +3,8 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { spacing } from '@/theme/layout';
+
 import { LanguageProvider } from './LanguageProvider';
 
 /** The shell of a screen that is shown in place of the navigator. */
@@ -17,4 +19,7 @@ export function StandaloneScreen({ children }: { children: ReactNode }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ safeArea: { flex: 1 }, content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  safeArea: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+});

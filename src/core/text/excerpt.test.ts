@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createExcerpt } from './excerpt';
+import { createExcerpt, createSentenceExcerpt } from './excerpt';
 
 const FAMILY = '👨‍👩‍👧';
 
@@ -25,4 +25,12 @@ test('an excerpt never exceeds its limit', () => {
     }),
     { seed: 1448, numRuns: 200 },
   );
+});
+
+test.each([
+  ['keeps every sentence that fits', 'A snake. A key. Some water.', 15, 'A snake. A key.'],
+  ['does not end on an abbreviation', 'A snake. Hz. Musa came here.', 20, 'A snake.'],
+  ['cuts a first sentence that is too long', 'A snake near water. A key.', 10, 'A snake…'],
+])('createSentenceExcerpt %s', (_name, text, maxLength, expectedExcerpt) => {
+  expect(createSentenceExcerpt(text, maxLength)).toBe(expectedExcerpt);
 });

@@ -31,3 +31,11 @@ export function createExcerpt(text: string, maxLength: number): string {
   const words = lastSpaceIndex > 0 ? line.slice(0, lastSpaceIndex) : prefix;
   return words.replace(/[ .,;:،؛]+$/, '') + ELLIPSIS;
 }
+
+/** Returns the whole sentences of `text` that fit in `maxLength` code points, or an excerpt when not even one does. */
+export function createSentenceExcerpt(text: string, maxLength: number): string {
+  const excerpt = createExcerpt(text, maxLength);
+  if (!excerpt.endsWith(ELLIPSIS)) return excerpt;
+  // A full stop counts only after a word of three letters, which leaves out abbreviations such as "Hz.".
+  return /^.*\p{L}{3}\)?\.(?= )/u.exec(takeGraphemes(text, maxLength + 1))?.[0] ?? excerpt;
+}

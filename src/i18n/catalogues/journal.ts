@@ -12,7 +12,6 @@ export const journal = defineCatalogue({
     kinds: { dream: 'Dream', note: 'Note', quranIstikhara: 'Quran istikhara', nightIstikhara: 'Night istikhara' },
     shortcuts: {
       dream: 'Record a dream',
-      note: 'Write a note',
       quranIstikhara: 'Begin a Quran istikhara',
       nightIstikhara: 'Prepare for night istikhara',
     },
@@ -63,7 +62,6 @@ export const journal = defineCatalogue({
     kinds: { dream: 'Rüya', note: 'Not', quranIstikhara: 'Kur’an ile istihare', nightIstikhara: 'Gece istiharesi' },
     shortcuts: {
       dream: 'Rüya yaz',
-      note: 'Not yaz',
       quranIstikhara: 'Kur’an ile istihare yap',
       nightIstikhara: 'Gece istiharesine hazırlan',
     },
@@ -114,7 +112,6 @@ export const journal = defineCatalogue({
     kinds: { dream: 'Yuxu', note: 'Qeyd', quranIstikhara: 'Quranla istixarə', nightIstikhara: 'Gecə istixarəsi' },
     shortcuts: {
       dream: 'Yuxunu yaz',
-      note: 'Qeyd yaz',
       quranIstikhara: 'Quranla istixarə et',
       nightIstikhara: 'Gecə istixarəsinə hazırlaş',
     },
@@ -165,7 +162,6 @@ export const journal = defineCatalogue({
     kinds: { dream: 'رؤيا', note: 'خاطرة', quranIstikhara: 'استخارة بالقرآن', nightIstikhara: 'استخارة الليل' },
     shortcuts: {
       dream: 'دوّن رؤياك',
-      note: 'اكتب خاطرة',
       quranIstikhara: 'ابدأ استخارة بالقرآن',
       nightIstikhara: 'تهيّأ لاستخارة الليل',
     },

@@ -66,7 +66,7 @@ export function DreamForm({ title, openSession, onStartNew, ...options }: DreamF
         label={t('dreams.input.title')}
         isLabelHidden
         placeholder={t('dreams.input.placeholder')}
-        hint={draft.text ? draftWriter.draftHint : undefined}
+        hint={draftWriter.draftHint}
         onChangeText={updateStartDate}
       />
       {openSession && (

@@ -44,6 +44,8 @@ export function InterpretationView({
   const router = useRouter();
   const { matches, summary, keywordLocale } = interpretation;
   const textLocale = useMemo(() => detectLanguage(text), [text]);
+  const otherLocale = textLocale === keywordLocale ? undefined : textLocale;
+  const hasMatches = matches.length > 0;
 
   function openDictionary(): void {
     router.navigate(routes.dictionary);
@@ -54,18 +56,23 @@ export function InterpretationView({
       {mood === 'anxious' && <BadDreamSunnah />}
       <DreamText text={text} matches={matches} />
       {children}
-      {textLocale && textLocale !== keywordLocale && (
+      {otherLocale && (
         <Card variant="emphasis">
-          <Text>{t(`dreams.otherLanguage.notice.${textLocale}`)}</Text>
+          {!hasMatches && (
+            <Text role="heading" variant="heading">
+              {t('dreams.result.noMatch')}
+            </Text>
+          )}
+          <Text>{t(`dreams.otherLanguage.notice.${otherLocale}`)}</Text>
           <Button
-            variant="secondary"
+            variant={hasMatches ? 'secondary' : 'primary'}
             icon="language"
-            label={t(`dreams.otherLanguage.action.${textLocale}`)}
-            onPress={() => onSelectKeywordLocale(textLocale)}
+            label={t(`dreams.otherLanguage.action.${otherLocale}`)}
+            onPress={() => onSelectKeywordLocale(otherLocale)}
           />
         </Card>
       )}
-      {matches.length === 0 ? (
+      {!hasMatches && !otherLocale && (
         <EmptyState
           artworkName="dream"
           title={t('dreams.result.noMatch')}
@@ -75,7 +82,8 @@ export function InterpretationView({
             { icon: 'library-outline', label: t('dreams.result.browseDictionary'), onPress: openDictionary },
           ]}
         />
-      ) : (
+      )}
+      {hasMatches && (
         <>
           <Card variant="feature">
             <Overline role="heading">{t('dreams.result.summary')}</Overline>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { MOODS, type Mood } from '@/core/entry';
 import { useServices } from '@/core/services/ServicesContext';
 import { colors } from '@/theme/colors';
@@ -26,6 +27,7 @@ export function MoodPicker({
   onChange(mood: Mood | null): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { haptics } = useServices();
   return (
     <View role="radiogroup" accessibilityLabel={t('dreams.input.mood')} style={styles.row}>
@@ -41,7 +43,7 @@ export function MoodPicker({
               haptics.playSelection();
               onChange(isSelected ? null : mood);
             }}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[styles.option, isLargeText && styles.wideOption, isSelected && styles.selectedOption]}
           >
             <Icon name={MOOD_ICONS[mood]} color={isSelected ? 'textOnGold' : 'gold'} />
             <Text variant="caption" color={isSelected ? 'textOnGold' : 'textSecondary'}>
@@ -58,7 +60,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexGrow: 1,
-    minWidth: '22%',
+    flexBasis: '20%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.card,
   },
+  wideOption: { flexBasis: '40%' },
   selectedOption: { borderColor: colors.gold, backgroundColor: colors.gold },
 });

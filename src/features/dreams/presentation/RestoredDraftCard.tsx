@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dialog } from '@/components/feedback/Dialog';
 import { useWrite } from '@/components/feedback/useWrite';
@@ -56,6 +55,12 @@ export function RestoredDraftCard({
       {isAsking && (
         <Dialog
           title={t('dreams.restored.question')}
+          alternativeButton={{
+            icon: 'bookmark',
+            label: t('dreams.restored.save'),
+            disabled: !isValid,
+            onPress: saveAndStartNew,
+          }}
           confirmButton={{
             variant: 'danger',
             label: t('dreams.restored.discard'),
@@ -63,9 +68,7 @@ export function RestoredDraftCard({
           }}
           cancelLabel={t('common.cancel')}
           onCancel={() => setIsAsking(false)}
-        >
-          <Button icon="bookmark" label={t('dreams.restored.save')} disabled={!isValid} onPress={saveAndStartNew} />
-        </Dialog>
+        />
       )}
     </Card>
   );

@@ -37,18 +37,20 @@ export function HomeScreen(): ReactElement {
       <ScrollView indicatorStyle="white" contentContainerStyle={styles.column}>
         <HomeHero />
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-          {openSession && <SessionCard session={openSession} hasWakeUpButton />}
-          <Card variant="emphasis">
-            <Text variant="heading" isCentered>
-              {t('home.prompt')}
-            </Text>
-            <Button
-              variant={openSession ? 'secondary' : 'primary'}
-              icon="create-outline"
-              label={t('home.recordDream')}
-              onPress={() => router.navigate(routes.newDream)}
-            />
-          </Card>
+          {openSession ? (
+            <SessionCard session={openSession} hasWakeUpButton />
+          ) : (
+            <Card variant="emphasis">
+              <Text variant="heading" isCentered>
+                {t('home.prompt')}
+              </Text>
+              <Button
+                icon="create-outline"
+                label={t('home.recordDream')}
+                onPress={() => router.navigate(routes.newDream)}
+              />
+            </Card>
+          )}
           <View style={styles.tiles}>
             <HomeTile
               artworkName="quranIstikhara"

@@ -29,7 +29,7 @@ export function HomeTile({ artworkName, title, hint, route }: HomeTileProps): Re
     >
       <View style={styles.imageFrame}>
         <Image aria-hidden source={artwork[artworkName]} style={styles.image} />
-        <LinearGradient colors={gradients.fadeToPage} locations={[0.55, 0.88]} style={StyleSheet.absoluteFill} />
+        <LinearGradient colors={gradients.fadeToPage} locations={[0.5, 0.76]} style={StyleSheet.absoluteFill} />
       </View>
       <View style={styles.imageSpace} />
       <View style={styles.labels}>
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   image: { width: '100%', height: '100%' },
   // The labels start over the faded part of the picture and grow downwards.
   imageSpace: { width: '100%', aspectRatio: 1.42 },
-  labels: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  labels: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

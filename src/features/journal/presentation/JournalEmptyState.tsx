@@ -10,11 +10,11 @@ import type { ArtworkName } from '@/theme/artwork';
 
 import { ENTRY_ICONS } from './EntryCard';
 
-const SHORTCUTS: { kind: EntryKind; route: string }[] = [
+/** A note has none, because the journal's own button adds one. */
+const SHORTCUTS: { kind: Exclude<EntryKind, 'note'>; route: string }[] = [
   { kind: 'dream', route: routes.newDream },
   { kind: 'quranIstikhara', route: routes.quranIstikhara },
   { kind: 'nightIstikhara', route: routes.nightIstikhara },
-  { kind: 'note', route: routes.newNote },
 ];
 
 const ARTWORK_BY_TYPE: Record<EntryType, ArtworkName> = {

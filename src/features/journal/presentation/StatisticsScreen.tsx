@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/screen/Screen';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -18,7 +19,7 @@ import { routes } from '@/core/routes';
 import type { SymbolCount } from '@/core/services/repositories';
 import type { Services } from '@/core/services/ServicesContext';
 import { findSymbol } from '@/features/symbols/data/dictionary';
-import { CategoryBadge } from '@/features/symbols/presentation/SymbolHeading';
+import { SymbolBadge } from '@/features/symbols/presentation/SymbolBadge';
 import { colors, gradients } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 
@@ -44,7 +45,7 @@ function SymbolBar({
       onPress={() => router.navigate(routes.symbolDreams(symbolId))}
       style={styles.row}
     >
-      <CategoryBadge category={symbol.category} />
+      <SymbolBadge symbol={symbol} />
       <View style={styles.chart}>
         <View style={styles.labels}>
           <Text variant="subheading" style={styles.name}>
@@ -61,6 +62,7 @@ function SymbolBar({
           />
         </View>
       </View>
+      <Icon name="chevron-forward" size="iconSmall" color="textMuted" />
     </Touchable>
   );
 }

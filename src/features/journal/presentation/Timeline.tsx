@@ -85,7 +85,12 @@ export function Timeline({ filter, renderEmptyState, bottomClearance }: Timeline
   const listProps = useListProps<TimelineItem>(pages?.filter, bottomClearance);
   const items = useMemo(() => createTimeline(pages?.entries ?? []), [pages]);
 
-  if (query.status !== 'ready') return <QueryFallback query={query} />;
+  if (query.status !== 'ready')
+    return (
+      <View style={styles.fallback}>
+        <QueryFallback query={query} />
+      </View>
+    );
   return (
     <FlashList
       {...listProps}
@@ -106,6 +111,7 @@ export function Timeline({ filter, renderEmptyState, bottomClearance }: Timeline
 }
 
 const styles = StyleSheet.create({
+  fallback: { flex: 1, paddingHorizontal: spacing.gutter },
   monthHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',

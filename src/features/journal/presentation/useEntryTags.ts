@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { VERDICT_APPEARANCE, type TagProps } from '@/components/Tag';
 import type { Dream, JournalEntry, NightIstikhara } from '@/core/entry';
 import { useLocale } from '@/core/hooks/useSettings';
-import { findSymbol } from '@/features/symbols/data/dictionary';
-import { formatDate } from '@/i18n/formatDate';
+import type { SymbolMatch } from '@/core/interpretation';
+import { findSymbol, getCueName } from '@/features/symbols/data/dictionary';
+import { formatDate, joinLabels } from '@/i18n/formatDate';
 
 const MAX_SYMBOL_TAG_COUNT = 3;
 
@@ -13,11 +14,14 @@ export function useEntryTags(entry: JournalEntry): TagProps[] {
   const { t } = useTranslation();
   const locale = useLocale();
 
+  function getSymbolTags({ symbolId, cueIds }: SymbolMatch): TagProps[] {
+    const symbol = findSymbol(symbolId);
+    const cueNames = cueIds.slice(0, 1).map((cueId) => getCueName(cueId, locale));
+    return symbol ? [{ label: joinLabels([symbol.name[locale], ...cueNames], locale) }] : [];
+  }
+
   function getDreamTags({ interpretation, sessionId }: Dream): TagProps[] {
-    const symbols = interpretation.matches
-      .slice(0, MAX_SYMBOL_TAG_COUNT)
-      .flatMap(({ symbolId }) => findSymbol(symbolId) ?? []);
-    const symbolTags = symbols.map((symbol) => ({ label: symbol.name[locale] }));
+    const symbolTags = interpretation.matches.slice(0, MAX_SYMBOL_TAG_COUNT).flatMap(getSymbolTags);
     if (sessionId === null) return symbolTags;
     return [...symbolTags, { tone: 'neutral', icon: 'link-outline', label: t('journal.linkedToSession') }];
   }

@@ -23,7 +23,7 @@ export function WakeUpButton(): ReactElement {
 }
 
 /** Closes an open session after a word that no dream is needed, or one whose dream is recorded. */
-export function CloseSessionButton({ session }: { session: NightIstikhara }): ReactElement {
+export function CloseSessionButton({ session, label }: { session: NightIstikhara; label?: string }): ReactElement {
   const { t } = useTranslation();
   const { journal } = useServices();
   const runWrite = useWrite();
@@ -39,7 +39,7 @@ export function CloseSessionButton({ session }: { session: NightIstikhara }): Re
   }
   return (
     <>
-      <Button variant="secondary" label={t('night.noDream')} onPress={() => setIsConfirming(true)} />
+      <Button variant="secondary" label={label ?? t('night.noDream')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <Dialog
           title={t('night.noDreamTitle')}
@@ -69,7 +69,7 @@ export function SessionCard({ session, hasWakeUpButton }: SessionCardProps): Rea
       {session.matter !== '' && <UserText text={session.matter} variant="heading" />}
       <Text color={isOverdue ? 'goldLight' : 'textSecondary'}>{t(isOverdue ? 'night.overdue' : 'night.rest')}</Text>
       {hasWakeUpButton && <WakeUpButton />}
-      <CloseSessionButton session={session} />
+      <CloseSessionButton session={session} label={isOverdue ? t('night.close') : undefined} />
     </Card>
   );
 }

@@ -30,9 +30,21 @@ function CompletedSteps({ completedSteps }: { completedSteps: NightStep[] }): Re
       <Overline role="heading">
         {t('night.progress', { completed: completedSteps.length, total: NIGHT_STEPS.length })}
       </Overline>
-      {completedSteps.map((step) => (
-        <View key={step} style={styles.row}>
-          <Icon name="checkmark-circle" color="success" />
+      {NIGHT_STEPS.map((step) => (
+        <View
+          key={step}
+          accessible
+          role="checkbox"
+          aria-disabled
+          aria-checked={completedSteps.includes(step)}
+          accessibilityLabel={t(`night.steps.${step}.title`)}
+          style={styles.row}
+        >
+          {completedSteps.includes(step) ? (
+            <Icon name="checkmark-circle" color="success" />
+          ) : (
+            <Icon name="ellipse-outline" color="textMuted" />
+          )}
           <Text style={styles.flexible}>{t(`night.steps.${step}.title`)}</Text>
         </View>
       ))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { StarBadge } from '@/components/StarBadge';
@@ -57,7 +58,6 @@ export function StepCard({
               {t(`night.steps.${step}.subtitle`)}
             </Text>
           </View>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="iconSmall" color="textMuted" />
         </Touchable>
         <Touchable
           role="checkbox"
@@ -80,6 +80,9 @@ export function StepCard({
           <Text variant="caption" color="gold">
             {t(`night.steps.${step}.reference`)}
           </Text>
+          {!isCompleted && (
+            <Button variant="secondary" icon="checkmark" label={t('common.done')} onPress={onToggleCompleted} />
+          )}
         </Animated.View>
       )}
     </Card>
@@ -87,7 +90,7 @@ export function StepCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
   flexible: { flex: 1 },
   checkbox: {
     width: sizes.touchTarget,

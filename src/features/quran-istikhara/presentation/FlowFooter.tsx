@@ -59,14 +59,7 @@ export function FlowFooter({ flow }: { flow: IstikharaFlow }): ReactElement {
         />
       );
     case 'open':
-      return (
-        <NextButton
-          variant={flow.isPageValid ? 'primary' : 'secondary'}
-          label={t('quran.open.next')}
-          disabled={!flow.isPageValid}
-          onPress={flow.openEnteredPage}
-        />
-      );
+      return <NextButton label={t('quran.open.next')} disabled={!flow.isPageValid} onPress={flow.openEnteredPage} />;
     case 'count':
       return <NextButton label={t('quran.count.next')} onPress={() => setState({ ...state, step: 'line' })} />;
     case 'line':

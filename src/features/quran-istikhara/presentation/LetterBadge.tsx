@@ -17,7 +17,7 @@ export function LetterBadge({ letter, size }: { letter: string; size: keyof type
   const fontSize = diameter * FONT_SIZE_RATIO;
   const top = DESCENDING_LETTERS.includes(letter) ? -DESCENDER_LIFT_EM * fontSize : 0;
   return (
-    <StarBadge size={diameter} hasInnerOutline={size === 'large'}>
+    <StarBadge size={diameter} isProminent={size === 'large'}>
       <Text aria-hidden allowFontScaling={false} style={[styles.letter, { fontSize, lineHeight: diameter, top }]}>
         {letter}
       </Text>

@@ -83,7 +83,7 @@ export function ResultView({ result, matter }: { result: QuranIstikharaResult; m
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  hero: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xl, paddingBottom: spacing.sm },
   figures: { flexDirection: 'row', gap: spacing.sm },
   figure: { flex: 1, alignItems: 'center' },
 });

@@ -66,7 +66,7 @@ export function ReminderCard(): ReactElement {
         <ListRow
           icon="time-outline"
           title={t('settings.reminder.time')}
-          subtitle={t('settings.reminder.daily', { time: timeLabel })}
+          subtitle={reminderEnabled ? t('settings.reminder.daily', { time: timeLabel }) : timeLabel}
           onPress={() => setPickerValue(dayjs(`${toLocalDate(clock.getNow())}T${reminderTime}`).toDate())}
         />
       </Card>

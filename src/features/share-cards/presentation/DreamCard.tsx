@@ -7,7 +7,7 @@ import { Text, type TextProps } from '@/components/Text';
 import type { LocalDate } from '@/core/dates';
 import { useLocale } from '@/core/hooks/useSettings';
 import type { Interpretation } from '@/core/interpretation';
-import { createExcerpt } from '@/core/text/excerpt';
+import { createExcerpt, createSentenceExcerpt } from '@/core/text/excerpt';
 import { toUpperCase } from '@/core/text/letterCase';
 import { detectDirection } from '@/core/text/textDirection';
 import { findSymbol } from '@/features/symbols/data/dictionary';
@@ -18,10 +18,10 @@ import { radii } from '@/theme/layout';
 import { CANVAS, CardArtwork } from './CardArtwork';
 
 const MAX_EXCERPT_LENGTH = 140;
-const MAX_SUMMARY_LENGTH_BESIDE_TEXT = 130;
+const MAX_SUMMARY_LENGTH_BESIDE_TEXT = 140;
 const MAX_SUMMARY_LENGTH_ALONE = 200;
 const MAX_SYMBOL_COUNT = 3;
-/** Arabic needs taller lines, so it is set smaller to take the same room. */
+/** Arabic needs taller lines, so its headlines are set smaller to take the same room. */
 const SCRIPT_METRICS = {
   ltr: { sizeRatio: 1, lineHeightRatio: 1.25 },
   rtl: { sizeRatio: 0.88, lineHeightRatio: 1.42 },
@@ -52,7 +52,11 @@ function CardText({ text, fontSize, color, ...props }: CardTextProps): ReactElem
   const interfaceDirection = useDirection();
   const direction = detectDirection(text) ?? interfaceDirection;
   const { sizeRatio, lineHeightRatio } = SCRIPT_METRICS[direction];
-  const style: TextStyle = { color, fontSize: fontSize * sizeRatio, lineHeight: fontSize * lineHeightRatio };
+  const style: TextStyle = {
+    color,
+    fontSize: props.variant ? fontSize * sizeRatio : fontSize,
+    lineHeight: fontSize * lineHeightRatio,
+  };
   return (
     <DirectionView direction={direction} style={styles.text}>
       <Text {...props} isCentered allowFontScaling={false} style={style}>
@@ -71,16 +75,16 @@ export function DreamCard({ dream, themeName, isTextShown, width, ref }: DreamCa
   const symbols = matches.slice(0, MAX_SYMBOL_COUNT).flatMap(({ symbolId }) => findSymbol(symbolId) ?? []);
   const headline = isTextShown
     ? createExcerpt(dream.text, MAX_EXCERPT_LENGTH)
-    : createExcerpt(summary, MAX_SUMMARY_LENGTH_ALONE) || t('cards.untoldDream');
+    : createSentenceExcerpt(summary, MAX_SUMMARY_LENGTH_ALONE) || t('cards.untoldDream');
 
   return (
     // Android drops a view that only lays out children, and then cannot capture it.
     <View ref={ref} collapsable={false} style={[styles.card, { width, height: CANVAS.height * unit }]}>
       <CardArtwork themeName={themeName} />
-      <View style={[styles.body, { gap: 8 * unit, paddingTop: 168 * unit, paddingHorizontal: 26 * unit }]}>
+      <View style={[styles.body, { gap: 11 * unit, paddingTop: 168 * unit, paddingHorizontal: 26 * unit }]}>
         <CardText
           text={headline}
-          variant="heading"
+          variant="prose"
           fontSize={18.5 * unit}
           color={palette.text}
           numberOfLines={isTextShown ? 4 : 6}
@@ -100,7 +104,7 @@ export function DreamCard({ dream, themeName, isTextShown, width, ref }: DreamCa
         </View>
         {isTextShown && summary !== '' && (
           <CardText
-            text={createExcerpt(summary, MAX_SUMMARY_LENGTH_BESIDE_TEXT)}
+            text={createSentenceExcerpt(summary, MAX_SUMMARY_LENGTH_BESIDE_TEXT)}
             fontSize={12 * unit}
             color={palette.secondaryText}
             numberOfLines={3}

@@ -15,10 +15,8 @@ import { Touchable } from '@/components/Touchable';
 import { useLocale } from '@/core/hooks/useSettings';
 import { routes } from '@/core/routes';
 import { capitalizeText } from '@/core/text/letterCase';
-import { joinLabels } from '@/i18n/formatDate';
 import { spacing } from '@/theme/layout';
 
-import { getCueName } from '../data/dictionary';
 import { searchSymbols } from '../data/symbolSearch';
 import { SYMBOL_CATEGORIES, type DreamSymbol, type SymbolCategory } from '../domain/dreamSymbol';
 import { SymbolHeading } from './SymbolHeading';
@@ -26,7 +24,6 @@ import { SymbolHeading } from './SymbolHeading';
 function SymbolRow({ symbol }: { symbol: DreamSymbol }): ReactElement {
   const router = useRouter();
   const locale = useLocale();
-  const cueNames = (symbol.conditionalMeanings ?? []).map(({ cueId }) => getCueName(cueId, locale));
   return (
     <Touchable
       role="link"
@@ -40,11 +37,6 @@ function SymbolRow({ symbol }: { symbol: DreamSymbol }): ReactElement {
           <Text variant="caption" color="textSecondary">
             {capitalizeText(symbol.summaryText[locale], locale)}
           </Text>
-          {cueNames.length > 0 && (
-            <Text variant="caption" color="gold" numberOfLines={1}>
-              {joinLabels(cueNames, locale)}
-            </Text>
-          )}
         </SymbolHeading>
       </Card>
     </Touchable>

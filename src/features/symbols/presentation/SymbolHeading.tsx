@@ -2,55 +2,31 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DirectionView } from '@/components/DirectionView';
-import { Icon, type IconName } from '@/components/Icon';
-import { StarBadge } from '@/components/StarBadge';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/core/hooks/useSettings';
 import { spacing } from '@/theme/layout';
 
-import type { DreamSymbol, SymbolCategory } from '../domain/dreamSymbol';
+import type { DreamSymbol } from '../domain/dreamSymbol';
+import { SymbolBadge } from './SymbolBadge';
 
-const CATEGORY_ICONS: Record<SymbolCategory, IconName> = {
-  animals: 'paw-outline',
-  nature: 'leaf-outline',
-  body: 'body-outline',
-  people: 'people-outline',
-  worship: 'moon-outline',
-  food: 'restaurant-outline',
-  clothing: 'shirt-outline',
-  home: 'home-outline',
-  objects: 'cube-outline',
-  places: 'business-outline',
-  travel: 'compass-outline',
-  wealth: 'diamond-outline',
-  actions: 'walk-outline',
-  events: 'calendar-outline',
-  feelings: 'heart-outline',
-  colors: 'color-palette-outline',
-};
-
-export function CategoryBadge({ category }: { category: SymbolCategory }): ReactElement {
-  return (
-    <StarBadge>
-      <Icon name={CATEGORY_ICONS[category]} size="iconSmall" />
-    </StarBadge>
-  );
-}
+/** A longer Arabic name, such as one with an honorific, would not fit beside the translated one. */
+const MAX_ARABIC_NAME_LENGTH = 10;
 
 /** A symbol's badge and name, with its Arabic name beside it in the other languages. `children` go under the name. */
 export function SymbolHeading({ symbol, children }: { symbol: DreamSymbol; children?: ReactNode }): ReactElement {
   const locale = useLocale();
   return (
     <View style={styles.heading}>
-      <CategoryBadge category={symbol.category} />
+      <SymbolBadge symbol={symbol} />
       <View style={styles.labels}>
         <View style={styles.names}>
           <Text variant="heading" style={styles.name}>
             {symbol.name[locale]}
           </Text>
-          {locale !== 'ar' && (
-            <DirectionView aria-hidden direction="rtl" style={styles.name}>
-              <Text variant="subheading" color="gold">
+          {locale !== 'ar' && symbol.name.ar.length <= MAX_ARABIC_NAME_LENGTH && (
+            <DirectionView aria-hidden direction="rtl">
+              <Text variant="prose" color="gold">
                 {symbol.name.ar}
               </Text>
             </DirectionView>
@@ -68,7 +44,7 @@ const styles = StyleSheet.create({
   labels: { flex: 1 },
   names: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,

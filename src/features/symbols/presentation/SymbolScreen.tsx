@@ -16,8 +16,8 @@ import { spacing } from '@/theme/layout';
 
 import { findSymbol } from '../data/dictionary';
 import { ConditionalMeaningView, GeneralMeanings } from './Meanings';
+import { SymbolBadge } from './SymbolBadge';
 import { SymbolDreamList } from './SymbolDreamList';
-import { CategoryBadge } from './SymbolHeading';
 
 export function SymbolScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function SymbolScreen(): ReactElement {
   return (
     <Screen title={symbol.name[locale]} subtitle={t(`symbols.categories.${symbol.category}`)}>
       <Card variant="feature" style={styles.hero}>
-        <CategoryBadge category={symbol.category} />
+        <SymbolBadge symbol={symbol} />
         <DirectionView direction="rtl">
           <Text variant="display" color="goldLight" isCentered>
             {symbol.name.ar}
