@@ -4,7 +4,7 @@ import { createLexicon } from '@/features/symbols/data/lexicons';
 import type { DreamSymbol, SymbolCategory } from '@/features/symbols/domain/dreamSymbol';
 import { matchSymbols } from '@/features/symbols/domain/matching/matchSymbols';
 
-export interface SymbolFixture {
+interface SymbolFixture {
   keywords?: string[];
   verbKeywords?: string[];
   contextKeywords?: Record<string, string[]>;
@@ -13,7 +13,7 @@ export interface SymbolFixture {
   weight?: number;
 }
 
-export interface FixtureMatcher {
+interface FixtureMatcher {
   match(text: string): SymbolMatch[];
   /** Returns each match as its symbol id followed by its cue ids: `snake+kill`. */
   describeMatches(text: string): string[];

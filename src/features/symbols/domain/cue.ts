@@ -20,9 +20,10 @@ export type GrammaticalCase = (typeof GRAMMATICAL_CASES)[number];
  * - `patient`: it happens to the symbol, whoever does it (break).
  * - `mutual`: the dreamer and the symbol do it in either direction (embrace).
  * - `state`: it describes the symbol (black).
+ * - `variant`: its keyword names a kind of the symbol (the dawn prayer).
  * - `circumstance`: it describes the whole clause (at home).
  */
-export const CUE_ROLES = ['object', 'subject', 'patient', 'mutual', 'state', 'circumstance'] as const;
+export const CUE_ROLES = ['object', 'subject', 'patient', 'mutual', 'state', 'variant', 'circumstance'] as const;
 
 export type CueRole = (typeof CUE_ROLES)[number];
 

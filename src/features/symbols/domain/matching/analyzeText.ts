@@ -14,7 +14,7 @@ const NUMBER_PLACEHOLDER = '0';
 
 function analyzeWord(source: string, typedLetters: string, lexicon: Lexicon): AnalyzedWord {
   if (source.length > MAX_WORD_LENGTH) return UNKNOWN_WORD;
-  const { grammar, functionWordSpellings, wordClasses } = lexicon;
+  const { grammar, functionWordSpellings, classWordSpellings, wordClasses } = lexicon;
   const text = DIGIT_PATTERN.test(source) ? NUMBER_PLACEHOLDER : removeElongation(grammar.normalizeWord(source));
   const word = { text, folded: foldWord(text) };
   const readings = lexicon.analyzeWord(word, typedLetters);
@@ -30,7 +30,9 @@ function analyzeWord(source: string, typedLetters: string, lexicon: Lexicon): An
       isFunctionWord: true,
     };
   }
-  const classes = functionWordSpellings.has(word.folded) ? undefined : wordClasses.get(word.folded);
+  const spellings = functionWordSpellings.has(word.folded) ? undefined : classWordSpellings.get(word.folded);
+  const isClassWord = spellings?.some((spelling) => grammar.matchesSpelling?.(text, spelling, typedLetters) ?? true);
+  const classes = isClassWord ? wordClasses.get(word.folded) : undefined;
   return { text, folded: word.folded, readings, classes: classes ?? NO_CLASSES, isFunctionWord: false };
 }
 
@@ -47,7 +49,9 @@ function findBestReading(readings: Reading[]): Reading | undefined {
 
 function isAdjective(reading: Reading | undefined): boolean {
   if (!reading || reading.lemma.isVerb || reading.case) return false;
-  return reading.lemma.keywords.some(({ pattern, cue }) => pattern.length === 1 && cue && cue.role !== 'object');
+  return reading.lemma.keywords.some(
+    ({ pattern, cue }) => pattern.length === 1 && cue && cue.role !== 'object' && cue.role !== 'variant',
+  );
 }
 
 /** Whether the comma or coordinator at `index` only joins two adjectives: "a big, black and white dog". */

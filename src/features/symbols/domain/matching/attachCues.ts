@@ -41,6 +41,7 @@ function findVerbTargets(text: ParsedText, match: CueMatch, { grammar, prepositi
 
 function findTargets(text: ParsedText, match: CueMatch, lexicon: Lexicon): CueTargets {
   const { id, role } = match.cue;
+  if (role === 'variant') return { cueId: id, mentions: listOverlappingMentions(text, match) };
   if (role === 'circumstance') {
     const mentions = listNounMentions(text, getClauseRange(text.tokens, match.first));
     return { cueId: id, mentions: mentions.filter((mention) => !hasOverlap(mention, match)) };

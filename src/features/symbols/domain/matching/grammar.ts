@@ -16,6 +16,8 @@ export interface Morphology {
   normalizeWord(word: string): string;
   /** Returns the special letters that the writer of `text` is known to use. */
   findTypedLetters?(text: string): string;
+  /** Whether `text` is a way to type `spelling`, which has the same folded form. The default is true. */
+  matchesSpelling?(text: string, spelling: string, typedLetters: string): boolean;
   /** Returns, for each normalized word of a keyword, the lemma texts that satisfy it. The default is the word itself. */
   listLemmaTexts?(words: string[], isVerb: boolean): string[][];
   /** Recognizes a verb in a list of context words. When it is absent, each word may be a noun or a verb. */

@@ -4,7 +4,7 @@ import type { Cue } from '../cue';
 import type { DreamSymbol } from '../dreamSymbol';
 import type { Analyzer, Grammar } from './grammar';
 import { compileHomographRules, type HomographIndex } from './homographs';
-import { expandWordList, type LanguageRules } from './languageRules';
+import { expandWordList, type LanguageRules, type WordList } from './languageRules';
 import { PatternCompiler } from './PatternCompiler';
 import type { Keyword, Lemma } from './token';
 import { compileWordTables, type WordTables } from './wordTables';
@@ -12,7 +12,7 @@ import { compileWordTables, type WordTables } from './wordTables';
 /** Stands for "a person who has died", so it is matched together with the person: "my late father". */
 const DEAD_PERSON_SYMBOL_ID = 'dead-person';
 
-export interface LexiconSource {
+interface LexiconSource {
   locale: Locale;
   grammar: Grammar;
   rules: LanguageRules;
@@ -26,6 +26,7 @@ export interface Lexicon extends WordTables {
   analyzeWord: Analyzer;
   homographs: HomographIndex;
   personalNames: Set<Lemma>;
+  partnerNouns: Set<Lemma>;
   deadPersonSymbol: DreamSymbol | undefined;
 }
 
@@ -57,16 +58,18 @@ export function buildLexicon({ locale, grammar, rules, symbols, cues }: LexiconS
   addKeywords(compiler, [...expandWordList(rules.commonWords, rules), ...rules.ignoredPhrases], false, {});
   addKeywords(compiler, [...expandWordList(rules.commonVerbs, rules), ...rules.ignoredVerbPhrases], true, {});
   const homographs = compileHomographRules(rules, compiler);
-  const personalNames = expandWordList(rules.wordClasses.personalNames, rules).flatMap((name) =>
-    compiler.compileKeyword(name, false).flat(),
-  );
+  const compileNouns = (list: WordList | undefined): Set<Lemma> =>
+    new Set(expandWordList(list, rules).flatMap((noun) => compiler.compileKeyword(noun, false).flat()));
+  const personalNames = compileNouns(rules.wordClasses.personalNames);
+  const partnerNouns = compileNouns(rules.wordClasses.partnerNouns);
 
   return {
     ...compileWordTables(rules, grammar),
     grammar,
     analyzeWord: grammar.createAnalyzer(compiler.getLemmas(), rules),
     homographs,
-    personalNames: new Set(personalNames),
+    personalNames,
+    partnerNouns,
     deadPersonSymbol: symbols.find((symbol) => symbol.id === DEAD_PERSON_SYMBOL_ID),
   };
 }

@@ -5,10 +5,11 @@ import { attachCues } from './attachCues';
 import { resolveDeceasedPersons } from './deceasedPersons';
 import { resolveEarlierDeaths } from './earlierDeaths';
 import { findKeywords } from './findKeywords';
+import { removeInfidelity } from './infidelity';
 import type { Lexicon } from './lexicon';
-import { isAbsent, isOnlyCompared, isOnlyIntended, isPredicateNegated } from './negation';
+import { isAbsent, isIncomplete, isOnlyCompared, isOnlyIntended, isPredicateNegated } from './negation';
 import { createParsedText } from './parsedText';
-import { hasImpersonalSubject, isChaseOfOther, isDeviceFailure } from './personalActions';
+import { hasImpersonalSubject, isChaseOfOther, isNonHumanDeath } from './personalActions';
 import { rankMatches } from './rankMatches';
 import { resolveCues } from './resolveCues';
 import { resolveSymbols } from './resolveSymbols';
@@ -20,21 +21,26 @@ export function matchSymbols(text: string, lexicon: Lexicon): SymbolMatch[] {
   const { mentions, phrases } = resolveSymbols(tokens, candidates, lexicon);
   const scope = { tokens, phrases, lexicon };
 
-  const resolvedMentions = resolveDeceasedPersons(tokens, mentions, candidates, lexicon);
+  const resolvedMentions = resolveDeceasedPersons(
+    tokens,
+    removeInfidelity(tokens, mentions, lexicon),
+    candidates,
+    lexicon,
+  );
   const presentMentions = resolveEarlierDeaths(tokens, resolvedMentions, lexicon).filter((mention) =>
     mention.keyword.isVerb
-      ? !isPredicateNegated(scope, mention)
+      ? !isPredicateNegated(scope, mention) && !isOnlyIntended(scope, mention)
       : !isAbsent(scope, mention) && !isOnlyCompared(scope, mention),
   );
   const cues = resolveCues(tokens, candidates, phrases, lexicon).filter(
-    (cue) => !isPredicateNegated(scope, cue) && !isOnlyIntended(scope, cue),
+    (cue) => !isPredicateNegated(scope, cue) && !isIncomplete(scope, cue),
   );
   const parsedText = createParsedText(tokens, presentMentions);
   const shownMentions = presentMentions.filter(
     (mention) =>
       !hasImpersonalSubject(parsedText, mention, lexicon) &&
       !isChaseOfOther(parsedText, mention, lexicon) &&
-      !isDeviceFailure(parsedText, mention, lexicon),
+      !isNonHumanDeath(parsedText, mention, lexicon),
   );
   return rankMatches(tokens, shownMentions, attachCues(parsedText, shownMentions, cues, lexicon));
 }

@@ -3,7 +3,7 @@ import { getAdjacentToken, NOT_FOUND, skipTokens, type Step } from './neighbors'
 import type { ResolvedSymbols } from './resolveSymbols';
 import type { KeywordMatch, Token } from './token';
 
-export interface NegationScope {
+interface NegationScope {
   tokens: Token[];
   phrases: ResolvedSymbols['phrases'];
   lexicon: Lexicon;
@@ -32,16 +32,37 @@ export function isPredicateNegated(scope: NegationScope, match: KeywordMatch): b
   return isNegator(scope, index);
 }
 
-/** Whether an action is only wanted or attempted: "tried to bite me", "öldürmek istedim". */
-export function isOnlyIntended(scope: NegationScope, match: KeywordMatch): boolean {
+/** Returns the classes of the word that governs `match`, such as "tried" in "tried to bite me". */
+function findGovernorClasses(scope: NegationScope, match: KeywordMatch): Token['classes'] | undefined {
+  const { tokens, lexicon } = scope;
   const [origin, step] = getOrigin(scope, match);
-  const index = skipTokens(scope.tokens, origin, step, ({ classes, isFunctionWord }, tokenIndex) => {
+  const index = skipTokens(tokens, origin, step, ({ classes, folded, isFunctionWord }, tokenIndex) => {
     if (!isFunctionWord || classes.has('intentWords')) return false;
+    if (classes.has('auxiliaries')) return true;
+    if (step === 1) return false;
     // The dreamer can stand before the auxiliary: "told me to kill it".
-    const precedesAuxiliary = step === -1 && scope.tokens[tokenIndex + 1]?.classes.has('auxiliaries');
-    return classes.has('auxiliaries') || Boolean(precedesAuxiliary && classes.has('dreamerPronouns'));
+    if (classes.has('dreamerPronouns')) return tokens[tokenIndex + 1]?.classes.has('auxiliaries') ?? false;
+    // A preposition or a complementizer links the two verbs: "afraid of falling", "أريد أن أطير".
+    return (
+      match.keyword.isVerb &&
+      (classes.has('relativePronouns') || lexicon.prepositions.get(folded)?.includes('genitive') === true)
+    );
   });
-  return scope.tokens[index]?.classes.has('intentWords') ?? false;
+  return tokens[index]?.classes;
+}
+
+/** Whether the action of a cue is not completed: "tried to bite me", "öldürmek istedim", "ısıracaktı". */
+export function isIncomplete(scope: NegationScope, match: KeywordMatch): boolean {
+  return Boolean(match.reading.isIrrealis || findGovernorClasses(scope, match)?.has('intentWords'));
+}
+
+/** Whether an action is only wanted, feared or expected. One that is attempted is part of the dream: "tried to run". */
+export function isOnlyIntended(scope: NegationScope, match: KeywordMatch): boolean {
+  if (match.reading.isIrrealis) return true;
+  const classes = findGovernorClasses(scope, match);
+  if (!classes?.has('intentWords') || classes.has('attemptWords')) return false;
+  // "About" marks an intention in "about to fly", but not in "a dream about flying".
+  return match.reading.verbForm !== 'participle' || classes.has('fearWords');
 }
 
 /** Whether a thing only describes the manner of an action: "ash fell like snow", but not "it looked like a snake". */
@@ -70,6 +91,8 @@ function isConjunct(tokens: Token[], index: number, step: Step): boolean {
 export function isAbsent(scope: NegationScope, match: KeywordMatch): boolean {
   const { tokens, lexicon } = scope;
   const { reading } = match;
+  // "Okulda değildim" denies the school, although "okulda yoktum" does not.
+  if (reading.case && getAdjacentToken(tokens, match.last, 1)?.classes.has('contrastNegators')) return true;
   if (reading.hasCopula || reading.hasConjunction || (reading.case && reading.case !== 'accusative')) return false;
   // "لم يكن الماء صافيا" negates the adjective, not the water.
   if (reading.isDefinite && !lexicon.grammar.isHeadFinal) return false;

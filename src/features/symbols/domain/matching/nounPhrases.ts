@@ -10,9 +10,13 @@ export function hasConditionalMeaning(symbol: DreamSymbol, cueId: string | undef
   return symbol.conditionalMeanings?.some((meaning) => meaning.cueId === cueId) ?? false;
 }
 
+export function isPersonOrAnimal({ category }: DreamSymbol): boolean {
+  return category === 'people' || category === 'animals';
+}
+
 /** Whether `mention` is a person or an animal that is not a possessor. */
 export function isAnimate({ symbol, reading }: Mention): boolean {
-  return (symbol.category === 'people' || symbol.category === 'animals') && reading.case !== 'genitive';
+  return isPersonOrAnimal(symbol) && reading.case !== 'genitive';
 }
 
 export function acceptsObjectCase(cue: CueFrame, cases: GrammaticalCase[]): boolean {

@@ -1,6 +1,8 @@
+import type { SymbolCategory } from '../dreamSymbol';
 import { DEATH_SYMBOL_ID } from './earlierDeaths';
 import type { Lexicon } from './lexicon';
-import type { CueFrame, Mention, ParsedText } from './token';
+import { skipTokens } from './neighbors';
+import type { CueFrame, Mention, ParsedText, Token } from './token';
 
 /** The books read these actions as things that a person does, so rain that falls is not a dream of falling. */
 const PERSONAL_ACTION_IDS = new Set([
@@ -18,7 +20,8 @@ const PERSONAL_ACTION_IDS = new Set([
   'walking',
 ]);
 const BEING_CHASED_SYMBOL_ID = 'being-chased';
-const DEVICE_IDS = new Set(['candle', 'car', 'clock', 'computer', 'fire', 'lamp', 'telephone']);
+/** The category `worship` has the prophets, and `body` has words such as "hasta" (ill, a patient). */
+const HUMAN_CATEGORIES: SymbolCategory[] = ['people', 'worship', 'body'];
 const SUBJECT_FRAME: CueFrame = { id: '', role: 'subject' };
 
 /** Whether `mention` is a personal action whose subject is an animal or a thing: "the birds were flying". */
@@ -44,9 +47,26 @@ export function isChaseOfOther(text: ParsedText, mention: Mention, { grammar, pr
   );
 }
 
-/** Whether `mention` is the death of a device: "my torch was dying". */
-export function isDeviceFailure(text: ParsedText, mention: Mention, { grammar, prepositions }: Lexicon): boolean {
-  if (mention.symbol.id !== DEATH_SYMBOL_ID || !mention.keyword.isVerb) return false;
-  const { agents } = grammar.findArguments(text, { ...mention, cue: SUBJECT_FRAME }, prepositions);
-  return agents.length > 0 && agents.every(({ symbol }) => DEVICE_IDS.has(symbol.id));
+/** Returns the possessor of the noun `mention`: "my cat's death", "the death of my cat", "kedimin ölümü". */
+function findPossessor(
+  { tokens, nounMentions }: ParsedText,
+  { first, last }: Mention,
+  lexicon: Lexicon,
+): Mention | undefined {
+  const preceding = nounMentions[first - 1];
+  if (preceding?.reading.case === 'genitive') return preceding;
+  if (lexicon.grammar.isHeadFinal) return undefined;
+  const isLink = ({ classes, folded }: Token): boolean =>
+    classes.has('determiners') || lexicon.prepositions.get(folded)?.includes('genitive') === true;
+  return nounMentions[skipTokens(tokens, last, 1, isLink)];
+}
+
+/** Whether `mention` is the death of an animal or a thing: "the cat died", "my torch was dying". */
+export function isNonHumanDeath(text: ParsedText, mention: Mention, lexicon: Lexicon): boolean {
+  if (mention.symbol.id !== DEATH_SYMBOL_ID) return false;
+  if (!mention.keyword.isVerb) return findPossessor(text, mention, lexicon)?.symbol.category === 'animals';
+  const { grammar, prepositions } = lexicon;
+  const { agents, isAgentInanimate } = grammar.findArguments(text, { ...mention, cue: SUBJECT_FRAME }, prepositions);
+  if (agents.length === 0) return isAgentInanimate === true;
+  return agents.every(({ symbol }) => !HUMAN_CATEGORIES.includes(symbol.category));
 }

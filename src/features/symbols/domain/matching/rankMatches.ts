@@ -17,9 +17,9 @@ function listSpans(tokens: Token[], ranges: TokenRange[]): Span[] {
   return [...endsByStart].sort(([left], [right]) => left - right);
 }
 
-/** Actions before states, then in text order. */
+/** Actions before variants and states, then in text order. */
 function compareAttachments(left: Attachment, right: Attachment): number {
-  const getRank = ({ match }: Attachment): number => ['state', 'circumstance'].indexOf(match.cue.role);
+  const getRank = ({ match }: Attachment): number => ['variant', 'state', 'circumstance'].indexOf(match.cue.role);
   return getRank(left) - getRank(right) || left.match.first - right.match.first;
 }
 
@@ -37,8 +37,8 @@ function removeCueMentions(mentions: Mention[], attachments: Attachment[]): Ment
   for (const { symbol, match } of attachments) {
     if (shownSymbols.has(symbol)) appendValue(hostsByIndex, match.first, symbol);
   }
-  return mentions.filter(({ symbol, first }) => {
-    if (symbol.category !== 'actions' && symbol.category !== 'colors') return true;
+  return mentions.filter(({ symbol, keyword, first }) => {
+    if (!keyword.isVerb && symbol.category !== 'actions' && symbol.category !== 'colors') return true;
     return !hostsByIndex.get(first)?.some((host) => host.weight > symbol.weight);
   });
 }

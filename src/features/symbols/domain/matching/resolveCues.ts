@@ -16,13 +16,18 @@ function toCueMatches(matches: KeywordMatch[]): CueMatch[] {
   return cueMatches;
 }
 
+/** A circumstance and a variant share their words with other cues and with phrases. */
+function isExclusive({ cue }: CueMatch): boolean {
+  return cue.role !== 'circumstance' && cue.role !== 'variant';
+}
+
 /**
  * A word of an ignored phrase or of a compound noun is not a cue: "fell asleep", "the Black Stone". The exception is a
  * state for which the compound's own symbol has a meaning: "baby boy".
  */
 function isInsideOtherPhrase(match: CueMatch, phrases: ResolvedSymbols['phrases']): boolean {
   const phrase = phrases[match.first];
-  if (!phrase || match.cue.role === 'circumstance') return false;
+  if (!phrase || !isExclusive(match)) return false;
   const { symbol, isVerb } = phrase.keyword;
   if (!symbol) return true;
   if (isVerb || match.keyword.isVerb) return false;
@@ -38,9 +43,7 @@ export function resolveCues(
 ): CueMatch[] {
   const cuePhrases = toCueMatches(candidates.phrases);
   const coveredIndexes = new Set<number>();
-  for (const { first, last, cue } of cuePhrases) {
-    if (cue.role !== 'circumstance') coveredIndexes.add(first).add(last);
-  }
+  for (const { first, last } of cuePhrases.filter(isExclusive)) coveredIndexes.add(first).add(last);
 
   const cueWords = toCueMatches(candidates.words.flat()).filter((match) => {
     const token = tokens[match.first];

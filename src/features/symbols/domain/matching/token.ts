@@ -33,12 +33,16 @@ export interface Inflection {
   /** The referent of an Arabic object suffix. */
   objectSuffix?: 'dreamer' | 'other';
   isNegated?: boolean;
+  /** A future, a necessitative, an optative or a second person, none of which narrates an event of the dream. */
+  isIrrealis?: boolean;
   isPassive?: boolean;
   isPlural?: boolean;
   /** Has an article or a possessive suffix. */
   isDefinite?: boolean;
   /** An Arabic feminine of a masculine lemma: the same adjective, but often another noun. */
   isDerived?: boolean;
+  /** A Turkic form that names the household of a person: annemler, nənəmgil. */
+  isHousehold?: boolean;
   hasCopula?: boolean;
   hasConjunction?: boolean;
 }

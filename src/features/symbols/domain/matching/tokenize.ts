@@ -11,7 +11,7 @@ const SENTENCE_END_PATTERN = /[.!?؟…]/;
 /** Spaces, format characters and quotation marks, or one hyphen that joins two words. */
 const NO_BOUNDARY_PATTERN = /^(?:[\s\p{Cf}'’‘"“”«»]*|[-‐‑])$/u;
 
-export type RawToken = Pick<Token, 'source' | 'start' | 'end' | 'boundary'>;
+type RawToken = Pick<Token, 'source' | 'start' | 'end' | 'boundary'>;
 
 function classifyBoundary(separator: string): Token['boundary'] {
   if (separator === ' ' || NO_BOUNDARY_PATTERN.test(separator)) return 'none';

@@ -13,6 +13,7 @@ import { foldWord } from './tokenize';
 /** The closed word lists of a language. Every key is a folded word. */
 export interface WordTables {
   functionWordSpellings: Map<string, string[]>;
+  classWordSpellings: Map<string, string[]>;
   wordClasses: Map<string, Set<WordClass>>;
   prepositions: PrepositionCases;
 }
@@ -28,9 +29,12 @@ export function compileWordTables(rules: LanguageRules, grammar: Grammar): WordT
   ];
   for (const word of listWords(functionWordRows)) appendValue(functionWordSpellings, foldWord(word), word);
 
+  const classWordSpellings = new Map<string, string[]>();
   const wordClasses = new Map<string, Set<WordClass>>();
   for (const wordClass of WORD_CLASSES) {
-    for (const folded of listWords(rules.wordClasses[wordClass]).map(foldWord)) {
+    for (const word of listWords(rules.wordClasses[wordClass])) {
+      const folded = foldWord(word);
+      appendValue(classWordSpellings, folded, word);
       wordClasses.set(folded, (wordClasses.get(folded) ?? new Set<WordClass>()).add(wordClass));
     }
   }
@@ -43,5 +47,5 @@ export function compileWordTables(rules: LanguageRules, grammar: Grammar): WordT
       appendValue(prepositions, foldWord(word), grammaticalCase);
     }
   }
-  return { functionWordSpellings, wordClasses, prepositions };
+  return { functionWordSpellings, classWordSpellings, wordClasses, prepositions };
 }

@@ -1,7 +1,13 @@
 import type { GrammaticalCase } from '../../cue';
 import type { PrepositionCases, Syntax, VerbArguments } from '../../matching/grammar';
 import { getAdjacentToken, MAX_TOKEN_DISTANCE, NOT_FOUND, skipTokens } from '../../matching/neighbors';
-import { acceptsObjectCase, findAntecedent, findPreposition, listNounMentions } from '../../matching/nounPhrases';
+import {
+  acceptsObjectCase,
+  findAntecedent,
+  findPreposition,
+  isPersonOrAnimal,
+  listNounMentions,
+} from '../../matching/nounPhrases';
 import type { CueMatch, Keyword, Mention, ParsedText, Reading, Token } from '../../matching/token';
 import { reviseReadings } from './reviseReadings';
 
@@ -11,8 +17,6 @@ interface FollowingNoun {
 }
 
 const MAX_FOLLOWING_NOUN_COUNT = 3;
-/** The books read these cues as done to the dreamer, so they do not apply when another person is the object. */
-const DREAMER_OBJECT_CUE_IDS = new Set(['attack', 'bite', 'call', 'chase', 'scratch']);
 
 function isTransparent({ classes, isModifier }: Token): boolean {
   return isModifier || classes.has('adverbs') || classes.has('auxiliaries') || classes.has('determiners');
@@ -99,7 +103,7 @@ function findFollowingSubject({ reading }: CueMatch, directNouns: Mention[]): Me
 function findAnimalSubject(text: ParsedText, { first, reading }: CueMatch): Mention[] {
   if (!reading.hasConjunction && !text.tokens[first - 1]?.classes.has('conjunctions')) return [];
   const nouns = listNounMentions(text, { first: first - MAX_TOKEN_DISTANCE, last: first - 1 });
-  const noun = nouns.filter(({ symbol }) => symbol.category === 'animals' || symbol.category === 'people').at(-1);
+  const noun = nouns.filter(({ symbol }) => isPersonOrAnimal(symbol)).at(-1);
   return noun?.symbol.category === 'animals' ? [noun] : [];
 }
 
@@ -119,7 +123,7 @@ function findArguments(text: ParsedText, verb: CueMatch, prepositions: Prepositi
   const antecedents = isSubjectOmitted ? findOmitted() : [];
   const omittedAgents = isSubjectOmitted && antecedents.length === 0 ? findAnimalSubject(text, verb) : antecedents;
   const hasOtherVictim =
-    DREAMER_OBJECT_CUE_IDS.has(cue.id) &&
+    cue.isAimedAtDreamer &&
     reading.objectSuffix !== 'dreamer' &&
     directNouns.some((noun) => noun !== subject && noun.symbol.category === 'people');
   if (hasOtherVictim) return { isAgentDreamer, agents: [], objects: [] };

@@ -187,7 +187,7 @@ it.each([
 
 it.each([
   ['Someone came and killed the snake', ['snake', 'killing']],
-  ['He told me to kill the snake', ['snake', 'killing']],
+  ['He told me to kill the snake', ['snake']],
   ['The snake bit my father', ['snake', 'father']],
   ['The snake was going to bite me', ['snake']],
   ['The dog chased a cat', ['dog', 'cat']],

@@ -5,7 +5,11 @@ import type { ParsedText, Token } from '../../matching/token';
 
 /** The regular past of a verb that the lexicon lacks: "tapped", but not "red" or "seed". */
 const REGULAR_PAST_PATTERN = /^.{2,}[^e]ed$/;
-const HUMAN_NOUNS = new Set(['person', 'people', 'others', 'partner', 'spouse']);
+const HUMAN_NOUNS = new Set(
+  'person people others partner spouse colleague coworker classmate roommate landlord patient passenger victim'.split(
+    ' ',
+  ),
+);
 
 export function isAdverb({ classes, folded, bestReading }: Token): boolean {
   return classes.has('adverbs') || (!bestReading && folded.endsWith('ly'));

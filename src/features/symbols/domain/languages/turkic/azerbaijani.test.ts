@@ -50,7 +50,7 @@ it.each([
   ['İlan qaradı', ['snake+black']],
   ['Gördüyüm ilanıydı', ['snake']],
   ['Uçsam da qorxurdum', ['flying']],
-  ['Uçmax istəyirdim', ['flying']],
+  ['Uçmax gözəl idi', ['flying']],
   ['Ovcuma baxdım', ['palm']],
 ])('reads colloquial and irregular forms: %s', expectMatches);
 

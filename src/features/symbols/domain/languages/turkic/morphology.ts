@@ -28,6 +28,7 @@ const MAX_STRICT_WORD_LENGTH = 7;
 /** A word of any length that starts with "öl" (die) is strict, because "ol" (become) has the same forms. */
 const DIE_VERB_STEM = 'öl';
 const OMITTED_LETTER_COST = 0.1;
+const SPOKEN_SPELLING_COST = 0.3;
 /** "Attım" is the verb "I threw" rather than the noun predicate "I was a horse". */
 const COPULA_COST = 1.5;
 /** The plural counts as one letter, so "dişlerim" is "my teeth" rather than "I bite". */
@@ -73,16 +74,29 @@ function countOmittedLetters(typed: string, spelling: string, requiredLetters: s
   return count;
 }
 
+/** Returns the special letters of `spelling` that the word `text` must have. */
+function getRequiredLetters(text: string, spelling: string, typedLetters: string): string {
+  const isShort = spelling.length <= MAX_STRICT_STEM_LENGTH && text.length <= MAX_STRICT_WORD_LENGTH;
+  return isShort || spelling.startsWith(DIE_VERB_STEM) ? typedLetters : '';
+}
+
+function matchesSpelling(text: string, spelling: string, typedLetters: string): boolean {
+  return countOmittedLetters(text, spelling, getRequiredLetters(text, spelling, typedLetters)) !== undefined;
+}
+
 function matchFunctionWord({ text, folded }: Word, spellings: Map<string, string[]>): FunctionWordMatch | undefined {
   const counts = spellings.get(folded)?.map((spelling) => countOmittedLetters(text, spelling, ''));
   return counts?.some((count) => count !== undefined) ? { folded, isExact: counts.includes(0) } : undefined;
 }
 
-function getInflectionCost({ lemma, text }: Stem, inflection: Inflection): number {
+function getInflectionCost({ lemma, text, precedesVowel }: Stem, inflection: Inflection): number {
   const { hasCopula, isPassive, isPlural } = inflection;
   if (lemma.isVerb) return VERB_COST + (isPassive ? PASSIVE_COST : 0);
   const softeningCost = text.endsWith('d') && lemma.text.endsWith('t') ? SOFTENED_T_COST : 0;
-  return softeningCost + (hasCopula && !inflection.case ? COPULA_COST : 0) - (isPlural ? PLURAL_DISCOUNT : 0);
+  const spellingCost = precedesVowel === false ? SPOKEN_SPELLING_COST : 0;
+  return (
+    softeningCost + spellingCost + (hasCopula && !inflection.case ? COPULA_COST : 0) - (isPlural ? PLURAL_DISCOUNT : 0)
+  );
 }
 
 function createAnalyzer(lemmas: Lemma[], rules: LanguageRules, locale: TurkicLocale): Analyzer {
@@ -100,17 +114,16 @@ function createAnalyzer(lemmas: Lemma[], rules: LanguageRules, locale: TurkicLoc
   const appendReadings = (readings: Reading[], { text, folded }: Word, stem: Stem, typedLetters: string): void => {
     const { lemma, state } = stem;
     const { length } = stem.text;
-    if (stem.precedesVowel && !isVowel(folded[length])) return;
+    if (stem.precedesVowel !== undefined && stem.precedesVowel !== isVowel(folded[length])) return;
     if (locale === 'tr' && isCausativeForm(stem, folded)) return;
-    const isShort = length <= MAX_STRICT_STEM_LENGTH && text.length <= MAX_STRICT_WORD_LENGTH;
-    const isStrict = isShort || stem.text.startsWith(DIE_VERB_STEM);
-    const omittedCount = countOmittedLetters(text, stem.text, isStrict ? typedLetters : '');
+    const omittedCount = countOmittedLetters(text, stem.text, getRequiredLetters(text, stem.text, typedLetters));
     if (omittedCount === undefined) return;
 
     stem.phonology ??= getStemPhonology(stem.text, frontHarmonyNouns.has(lemma.text));
     // The suffix of an infinitive is part of its dictionary form.
     const suffixLength = text === lemma.text ? 0 : folded.length - length;
     for (const inflection of parseSuffixes(folded, length, state, stem.phonology)) {
+      if (inflection.isHousehold && !lemma.keywords.some(({ symbol }) => symbol?.category === 'people')) continue;
       const cost = suffixLength + omittedCount * OMITTED_LETTER_COST + getInflectionCost(stem, inflection);
       readings.push(Object.assign(inflection, { lemma, cost }));
     }
@@ -140,6 +153,7 @@ export function createTurkicMorphology(locale: TurkicLocale): Morphology {
   return {
     normalizeWord: (word) => normalizeWord(word, locale),
     findTypedLetters,
+    matchesSpelling,
     listLemmaTexts: (words, isVerb) => listLemmaTexts(words, isVerb, locale),
     isVerbLemma: (word) => INFINITIVE_PATTERN.test(word) && !INFINITIVE_LIKE_NOUNS.has(word),
     createAnalyzer: (lemmas, rules) => createAnalyzer(lemmas, rules, locale),

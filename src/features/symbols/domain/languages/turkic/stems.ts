@@ -7,8 +7,8 @@ export interface Stem {
   lemma: Lemma;
   text: string;
   state: SuffixState;
-  /** The stem is an alternation that occurs only before a vowel: köpeğ-, burn-. */
-  precedesVowel: boolean;
+  /** True if the stem occurs only before a vowel (köpeğ-, burn-), false if it never does (uşax), else undefined. */
+  precedesVowel?: boolean;
   /** Computed on first use. */
   phonology?: Phonology;
 }
@@ -17,6 +17,8 @@ const SOFTENED_CONSONANTS: Record<TurkicLocale, Record<string, string>> = {
   tr: { k: 'ğ', p: 'b', ç: 'c', t: 'd' },
   az: { k: 'y', q: 'ğ' },
 };
+/** Azerbaijani final q and k as they are pronounced, and often typed: uşağ, uşax, çörəy, çörəh. */
+const SPOKEN_FINAL_CONSONANTS: Record<string, string[]> = { q: ['ğ', 'x'], k: ['y', 'h'] };
 const POLYSYLLABIC_PATTERN = /[aeəıioöuü][^aeəıioöuü]*[aeəıioöuü]/;
 /** A compound that ends in a possessive suffix takes its cases with n: gökkuşağını, kazasında. */
 const POSSESSED_COMPOUND_PATTERN = /.{3}[ıiuü]$/;
@@ -35,22 +37,26 @@ export function isCausativeForm({ lemma, text }: Stem, foldedWord: string): bool
 
 export function listNounStems(lemma: Lemma, locale: TurkicLocale, irregularStems: string[] | undefined): Stem[] {
   const { text } = lemma;
-  const stems: Stem[] = [{ lemma, text, state: 'noun', precedesVowel: false }];
-  const softened = SOFTENED_CONSONANTS[locale][text.charAt(text.length - 1)];
+  const stems: Stem[] = [{ lemma, text, state: 'noun' }];
+  const finalLetter = text.charAt(text.length - 1);
+  const softened = SOFTENED_CONSONANTS[locale][finalLetter];
   if (irregularStems) {
     stems.push(...irregularStems.map((stem): Stem => ({ lemma, text: stem, state: 'noun', precedesVowel: true })));
   } else if (softened && POLYSYLLABIC_PATTERN.test(text)) {
     const consonant = text.endsWith('nk') ? 'g' : softened;
     stems.push({ lemma, text: text.slice(0, -1) + consonant, state: 'noun', precedesVowel: true });
+    for (const spoken of (locale === 'az' && SPOKEN_FINAL_CONSONANTS[finalLetter]) || []) {
+      stems.push({ lemma, text: text.slice(0, -1) + spoken, state: 'noun', precedesVowel: false });
+    }
   } else if (POSSESSED_COMPOUND_PATTERN.test(text)) {
-    stems.push({ lemma, text, state: 'possessedByThirdPerson', precedesVowel: false });
+    stems.push({ lemma, text, state: 'possessedByThirdPerson' });
   }
   return stems;
 }
 
 export function listVerbStems(lemma: Lemma, locale: TurkicLocale): Stem[] {
   const text = lemma.text.slice(0, -INFINITIVE_SUFFIX_LENGTH);
-  const stems: Stem[] = [{ lemma, text, state: 'verb', precedesVowel: false }];
+  const stems: Stem[] = [{ lemma, text, state: 'verb' }];
   const isSoftened =
     /(?:et|^git|^tat)$/.test(text) || (locale === 'az' && text.endsWith('t') && POLYSYLLABIC_PATTERN.test(text));
   if (isSoftened) stems.push({ lemma, text: `${text.slice(0, -1)}d`, state: 'verb', precedesVowel: true });

@@ -11,7 +11,7 @@ interface Allomorph {
 }
 
 /** Returns the inflection of every valid suffix chain that spells `word` from `position` to its end. */
-export type SuffixParser = (word: string, position: number, state: SuffixState, phonology: Phonology) => Inflection[];
+type SuffixParser = (word: string, position: number, state: SuffixState, phonology: Phonology) => Inflection[];
 
 const TEMPLATE_PART_PATTERN = /\(.\)|./g;
 

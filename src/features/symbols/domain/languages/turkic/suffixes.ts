@@ -19,7 +19,6 @@ export type SuffixState =
   | 'verbalNoun'
   | 'objectParticiple'
   | 'infinitive'
-  | 'subjectParticiple'
   | 'person'
   | 'end';
 
@@ -45,6 +44,7 @@ const OTHER_PERSON: Inflection = { person: 'other' };
 const COPULA: Inflection = { hasCopula: true };
 const DEFINITE: Inflection = { isDefinite: true };
 const NEGATED: Inflection = { isNegated: true, person: 'other' };
+const IRREALIS: Inflection = { isIrrealis: true, person: 'other' };
 const NOMINALIZED: Inflection = { verbForm: 'nominalized' };
 
 const COPULAS = [
@@ -62,8 +62,8 @@ const POSSESSIVES = [
   defineSuffix('(s)I', '(s)I', 'possessedByThirdPerson', DEFINITE),
 ];
 
-/** Azerbaijani -gil follows a possessive and names a household: nənəmgildə. */
-const HOUSEHOLD = defineSuffix('', 'gil', 'possessed');
+/** Follows a possessive: annemlerde, nənəmgildə. */
+const HOUSEHOLD = defineSuffix('lAr', 'gil', 'possessed', { isHousehold: true });
 const INSTRUMENTAL = defineSuffix('(y)lA', '(y)lA (y)lAn (y)nAn', 'predicate', { case: 'instrumental' });
 
 const CASES = [
@@ -89,10 +89,14 @@ const TENSES = [
   defineSuffix('', 'sA', 'pastTense', OTHER_PERSON),
   defineSuffix('(I)yor (I)yo', '(y)Ir', 'tense', OTHER_PERSON),
   defineSuffix('mIs', 'mIs', 'tense', { person: 'other', verbForm: 'past' }),
-  defineSuffix('(y)AcAk (y)AcAg mAktA mAlI', '(y)AcAq (y)AcAk (y)AcAg (y)AcAy mAlI (y)Ib (y)Ip', 'tense', OTHER_PERSON),
+  defineSuffix('mAktA', '(y)Ib (y)Ip', 'tense', OTHER_PERSON),
+  defineSuffix('(y)AcAk (y)AcAg (y)IcAk mAlI', '(y)AcAq (y)AcAk (y)AcAg (y)AcAy mAlI', 'tense', IRREALIS),
+  defineSuffix('(y)IcAm (y)IcAz (y)AcAm (y)AcAz', '(y)AcAm', 'end', { ...IRREALIS, ...FIRST_PERSON }),
+  defineSuffix('sIn sInlAr', 'sIn sInlAr', 'end', IRREALIS),
   defineSuffix('(y)Ip (y)ArAk (y)IncA', '(y)ArAq (y)ArAk (y)IncA (y)AndA (y)AndAn (y)AnnAn', 'end'),
-  defineSuffix('(y)An', '(y)An', 'subjectParticiple', { verbForm: 'participle' }),
-  defineSuffix('DIg (y)AcAg', 'dIg dIy dIq (y)AcAg (y)AcAy', 'objectParticiple', NOMINALIZED),
+  defineSuffix('(y)An', '(y)An', 'end', { verbForm: 'participle' }),
+  defineSuffix('DIg', 'dIg dIy dIq', 'objectParticiple', NOMINALIZED),
+  defineSuffix('(y)AcAg', '(y)AcAg (y)AcAy', 'objectParticiple', { ...NOMINALIZED, isIrrealis: true }),
   defineSuffix('DIklArI', 'dIqlArI dIklArI', 'possessedByThirdPerson', { verbForm: 'nominalized', person: 'other' }),
   defineSuffix('DIktAn DIkcA', 'dIqdAn dIkdAn dIqdA dIkdA dIqcA dIkcA', 'end'),
   defineSuffix('mAk', 'mAq mAk mAg mAy mAx', 'infinitive', NOMINALIZED),
@@ -135,7 +139,7 @@ export const SUFFIXES_BY_STATE: Record<SuffixState, Suffix[]> = {
   ],
   tense: [
     defineSuffix('(y)Im (y)Iz (I)m (I)z', '(y)Am (y)Iq (y)Ik (y)Ix', 'person', { ...FINITE, ...FIRST_PERSON }),
-    defineSuffix('sIn sInIz', 'sAn sInIz', 'person'),
+    defineSuffix('sIn sInIz', 'sAn sInIz', 'person', { isIrrealis: true }),
     defineSuffix('lAr', 'lAr', 'thirdPersonPlural', FINITE),
     CONJUNCTION,
     ...TENSE_COPULAS,
@@ -152,7 +156,6 @@ export const SUFFIXES_BY_STATE: Record<SuffixState, Suffix[]> = {
     defineSuffix('I', 'I', 'possessedByThirdPerson', OTHER_PERSON),
   ],
   infinitive: [...POSSESSIVES, ...CASES],
-  subjectParticiple: [defineSuffix('lAr', 'lAr', 'plural')],
   person: [CONJUNCTION],
   end: [],
 };

@@ -5,11 +5,11 @@ import { findArguments } from './verbArguments';
 /** The past and present endings, by which a verb that the lexicon lacks is recognized. */
 const FINITE_ENDING_PATTERN = /...(?:[dt][iu](?:[mkq]|l[ae]r)?|yor(?:um|uz|lar)?|[iu]r[ae]m)$/;
 
-/** Without special letters, "olmus" after a complement is "olmuş" (became), not "ölmüş" (dead): "hasta olmus annem". */
+/** Without special letters, "olmus" is "ölmüş" (dead) only if no complement can precede it, as in "hasta olmus annem". */
 function reviseReadings({ text, folded, readings }: AnalyzedWord, previous: Token | undefined): Reading[] {
   if (folded !== 'olmus' || text.startsWith('ö')) return readings;
-  const complement = previous?.bestReading;
-  if (!complement || complement.lemma.isVerb || complement.case) return readings;
+  if (!previous || previous.isFunctionWord) return readings;
+  if (previous.bestReading?.lemma.isVerb || previous.bestReading?.case) return readings;
   return readings.filter(({ lemma }) => !lemma.text.startsWith('öl'));
 }
 

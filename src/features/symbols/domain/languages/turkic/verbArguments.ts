@@ -1,7 +1,13 @@
 import type { GrammaticalCase } from '../../cue';
 import type { PrepositionCases, VerbArguments } from '../../matching/grammar';
 import { getAdjacentToken, getClauseRange, MAX_TOKEN_DISTANCE, skipTokens } from '../../matching/neighbors';
-import { acceptsObjectCase, findAntecedent, isNounPrefix, listNounMentions } from '../../matching/nounPhrases';
+import {
+  acceptsObjectCase,
+  findAntecedent,
+  isNounPrefix,
+  isPersonOrAnimal,
+  listNounMentions,
+} from '../../matching/nounPhrases';
 import type { CueMatch, Mention, ParsedText, Reading, Token } from '../../matching/token';
 
 interface CaseMarkedNoun {
@@ -9,27 +15,23 @@ interface CaseMarkedNoun {
   cases: GrammaticalCase[];
 }
 
-/** The future and the necessitative: "ısıracaktı", "öldürmeliyim". */
-const IRREALIS_ENDING_PATTERN = /(?:[ae]c[ae][kgqy]|m[ae]li)[a-z]*$/;
 const INFINITIVE_ENDING_PATTERN = /m[ae][kq]$/;
 const QUESTION_PARTICLE_PATTERN = /^m[iu]$/;
 const ATTRIBUTIVE_ENDING_PATTERN = /[dt][ae]ki$/;
-/** The conditional meanings of these cues are about an action that is directed at the dreamer. */
-const DREAMER_DIRECTED_CUE_IDS = new Set(['attack', 'bestow', 'bite', 'call', 'chase', 'give', 'scratch']);
+const GIVING_CUE_IDS = new Set(['bestow', 'give']);
 /** What these cues do to a body part, they do to its possessor. */
 const CONTACT_CUE_IDS = new Set(['hit', 'kill', 'kiss', 'slaughter']);
 /** A bare noun before these verbs is the thing that is transferred, unless it can be an agent: "benden su istedi". */
 const TRANSFER_CUE_IDS = new Set(['bestow', 'take-away']);
+/** The accusative of a noun in d or t is spelled like a past tense: "paketi". */
+const AMBIGUOUS_ACCUSATIVE_PATTERN = /[dt][iu]$/;
+const INDEFINITE_OBJECT_PATTERN = /^(?:bir?)?sey(?:ler)?$|^nese$/;
 const VOICE_SYMBOL_ID = 'voice';
 const NO_ARGUMENTS: VerbArguments = { isAgentDreamer: false, agents: [], objects: [] };
 
-function isAnimate({ symbol }: Mention): boolean {
-  return symbol.category === 'people' || symbol.category === 'animals';
-}
-
 /** The category `worship` has the prophets and the angels. */
 function canBeAgent({ mention }: CaseMarkedNoun): boolean {
-  return isAnimate(mention) || mention.symbol.category === 'worship';
+  return isPersonOrAnimal(mention.symbol) || mention.symbol.category === 'worship';
 }
 
 /** Returns the cases that `mention` can have: "yılanı" is an accusative or a possessed nominative. */
@@ -66,6 +68,17 @@ function isClauseKnown({ tokens, nounMentions }: ParsedText, first: number, verb
   return tokens.slice(first, verb.first).every((token, offset) => {
     return token.isFunctionWord || nounMentions[first + offset] || token.isModifier || token.bestReading?.case;
   });
+}
+
+/** Whether `verb`, whose clause starts at index `first`, has an object that is not a symbol: "bir şey yedim". */
+function hasUnlistedObject({ tokens }: ParsedText, first: number, verb: CueMatch): boolean {
+  if (tokens.slice(first, verb.first).some(({ bestReading }) => bestReading?.case === 'accusative')) return true;
+  const previous = getAdjacentToken(tokens, verb.first, -1);
+  if (!previous) return false;
+  const isUnknown = !previous.isFunctionWord && previous.readings.length === 0;
+  return (
+    INDEFINITE_OBJECT_PATTERN.test(previous.folded) || (isUnknown && AMBIGUOUS_ACCUSATIVE_PATTERN.test(previous.folded))
+  );
 }
 
 /** Whether only particles and coordinated nouns separate `mention` from `verb`: "ekmek ve bal yedim". */
@@ -109,7 +122,7 @@ function isAttribute({ tokens, nounMentions }: ParsedText, { reading, last }: Me
 /** Returns the person or animal whose body part `mention` is: "yılanın kafasını ezdim", "annemin elini öptüm". */
 function listPossessors({ nounMentions }: ParsedText, mention: Mention): Mention[] {
   const possessor = mention.symbol.category === 'body' ? nounMentions[mention.first - 1] : undefined;
-  return possessor?.reading.case === 'genitive' && isAnimate(possessor) ? [possessor] : [];
+  return possessor?.reading.case === 'genitive' && isPersonOrAnimal(possessor.symbol) ? [possessor] : [];
 }
 
 function findObjects(
@@ -132,9 +145,8 @@ function findObjects(
   return objects.flatMap((mention) => [mention, ...listPossessors(text, mention)]);
 }
 
-/** Whether the action of `verb` does not take place: "ısıracaktı", "ısırır mı", and the "istedi" of "gitmek istedi". */
+/** Whether the action of `verb` does not take place: "ısırır mı", and the "istedi" of "gitmek istedi". */
 function isUnrealized({ tokens, nounMentions }: ParsedText, { last }: CueMatch): boolean {
-  if (IRREALIS_ENDING_PATTERN.test(tokens[last]?.folded ?? '')) return true;
   if (QUESTION_PARTICLE_PATTERN.test(getAdjacentToken(tokens, last, 1)?.folded ?? '')) return true;
   const followsInfinitive =
     !nounMentions[last - 1] && INFINITIVE_ENDING_PATTERN.test(getAdjacentToken(tokens, last, -1)?.folded ?? '');
@@ -143,11 +155,11 @@ function isUnrealized({ tokens, nounMentions }: ParsedText, { last }: CueMatch):
 
 /** Whether a person or an animal other than `subject` is the target or the recipient: "köpek kediyi ısırdı". */
 function hasThirdPartyTarget(nouns: CaseMarkedNoun[], { cue }: CueMatch, subject: Mention | undefined): boolean {
-  if (!DREAMER_DIRECTED_CUE_IDS.has(cue.id)) return false;
   // The accusative of a verb of giving is the gift.
-  const isTransfer = cue.id === 'give' || cue.id === 'bestow';
+  const isTransfer = GIVING_CUE_IDS.has(cue.id);
+  if (!isTransfer && !cue.isAimedAtDreamer) return false;
   return nouns.some(({ mention, cases }) => {
-    if (mention === subject || !isAnimate(mention) || cases.includes('nominative')) return false;
+    if (mention === subject || !isPersonOrAnimal(mention.symbol) || cases.includes('nominative')) return false;
     return cases.includes('dative') || (!isTransfer && cases.includes('accusative'));
   });
 }
@@ -155,7 +167,9 @@ function hasThirdPartyTarget(nouns: CaseMarkedNoun[], { cue }: CueMatch, subject
 /** Returns the animals of the previous clause, unless that clause also has a person: "bir kuş geldi, sonra uçtu". */
 function findPrecedingAnimals(text: ParsedText, clauseStart: number): Mention[] {
   if (clauseStart === 0) return [];
-  const mentions = listNounMentions(text, getClauseRange(text.tokens, clauseStart - 1)).filter(isAnimate);
+  const mentions = listNounMentions(text, getClauseRange(text.tokens, clauseStart - 1)).filter(({ symbol }) =>
+    isPersonOrAnimal(symbol),
+  );
   return mentions.some(({ symbol }) => symbol.category === 'people') ? [] : mentions;
 }
 
@@ -195,6 +209,9 @@ export function findArguments(text: ParsedText, verb: CueMatch, prepositions: Pr
 
   const objects = modifiedNoun && !modifiedSubject ? [modifiedNoun] : findObjects(text, nouns, verb, subject);
   const isObjectOmitted =
-    isAgentDreamer && objects.length === 0 && !nouns.some(({ cases }) => cases.includes('accusative'));
+    isAgentDreamer &&
+    objects.length === 0 &&
+    !nouns.some(({ cases }) => cases.includes('accusative')) &&
+    !hasUnlistedObject(text, first, verb);
   return { isAgentDreamer, agents, objects: isObjectOmitted ? findOmitted() : objects };
 }
