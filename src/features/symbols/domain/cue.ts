@@ -25,7 +25,7 @@ export type GrammaticalCase = (typeof GRAMMATICAL_CASES)[number];
  */
 export const CUE_ROLES = ['object', 'subject', 'patient', 'mutual', 'state', 'variant', 'circumstance'] as const;
 
-export type CueRole = (typeof CUE_ROLES)[number];
+type CueRole = (typeof CUE_ROLES)[number];
 
 /** An action or a state that selects a conditional meaning of a symbol. */
 export interface Cue {

@@ -36,7 +36,7 @@ export interface ConditionalMeaning extends Meaning {
 }
 
 /** A homograph that matches only in a sentence that has one of the `context` lemmas. */
-export interface ContextKeyword {
+interface ContextKeyword {
   keyword: string;
   context: string[];
 }

@@ -51,7 +51,7 @@ export interface NeighborCondition {
   nearby?: WordList;
 }
 
-export interface HomographRule {
+interface HomographRule {
   /** The lemmas to which the rule applies when one of them is a whole keyword. */
   lemmas: WordList;
   /** Limits the rule to these inflected forms. */

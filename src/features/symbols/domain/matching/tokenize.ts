@@ -7,9 +7,13 @@ const APOSTROPHE_PATTERN = /[’‘`´ʼʻʿʾ]/g;
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200c\u200d]/g;
 const ELONGATION_PATTERN = /(\D)\1{2,}/g;
 const NON_ASCII_PATTERN = /[^ -~]/;
+/** Every character except lower-case ASCII and the Arabic letters that `foldText` leaves unchanged. */
+const FOLDABLE_PATTERN = /[^ -@[-~\u0621\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]/g;
 const SENTENCE_END_PATTERN = /[.!?؟…]/;
 /** Spaces, format characters and quotation marks, or one hyphen that joins two words. */
 const NO_BOUNDARY_PATTERN = /^(?:[\s\p{Cf}'’‘"“”«»]*|[-‐‑])$/u;
+
+const foldedCharacters = new Map<string, string>();
 
 type RawToken = Pick<Token, 'source' | 'start' | 'end' | 'boundary'>;
 
@@ -42,7 +46,16 @@ export function removeElongation(word: string): string {
   return word.replace(ELONGATION_PATTERN, '$1');
 }
 
-/** `foldText` for a normalized word, skipped when the word is ASCII. */
+function foldCharacter(character: string): string {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) {
+    folded = foldText(character);
+    foldedCharacters.set(character, folded);
+  }
+  return folded;
+}
+
+/** `foldText` for a normalized word. It folds only the characters that can change, which avoids normalizing `word`. */
 export function foldWord(word: string): string {
-  return NON_ASCII_PATTERN.test(word) ? foldText(word) : word.toLowerCase();
+  return word.replace(FOLDABLE_PATTERN, foldCharacter);
 }

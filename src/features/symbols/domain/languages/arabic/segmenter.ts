@@ -49,14 +49,15 @@ export function createSegmenter<Prefix, Kind, Suffix extends { stemKinds: Kind[]
     for (let end = word.length; node && end > prefixLength; end -= 1) {
       const suffixes = node.affixes;
       const stems = suffixes && stemTable.get(word.slice(prefixLength, end));
+      node = node.children.get(word[end - 1]);
+      if (!stems) continue;
       const suffixLength = word.length - end;
-      stems?.forEach((stem) => {
-        for (const suffix of suffixes ?? []) {
+      for (const stem of stems) {
+        for (const suffix of suffixes) {
           if (!suffix.stemKinds.includes(stem.kind)) continue;
           for (const prefix of prefixes) segmentations.push({ prefix, stem, suffix, prefixLength, suffixLength });
         }
-      });
-      node = node.children.get(word[end - 1]);
+      }
     }
   };
 
