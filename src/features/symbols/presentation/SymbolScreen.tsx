@@ -25,7 +25,11 @@ export function SymbolScreen(): ReactElement {
   const symbol = findSymbol(useLocalSearchParams<{ symbolId: string }>().symbolId);
   if (!symbol) return <NotFoundScreen />;
 
-  const conditionalMeanings = symbol.conditionalMeanings ?? [];
+  // Two cues can select one reading, as leaving and getting off a car do.
+  const conditionalMeanings = (symbol.conditionalMeanings ?? []).filter(
+    (meaning, index, meanings) =>
+      meanings.findIndex(({ condition }) => condition.en === meaning.condition.en) === index,
+  );
   return (
     <Screen title={symbol.name[locale]} subtitle={t(`symbols.categories.${symbol.category}`)}>
       <Card variant="feature" style={styles.hero}>

@@ -32,3 +32,8 @@ test("the page of a symbol leads to the user's own dreams", async () => {
   await pressControl('11 January 2027');
   expect(screen).toHavePathname('/dreams/dream-1');
 });
+
+test('a reading that two cues share is listed once', async () => {
+  await renderApp('/symbols/car');
+  expect(screen.getAllByText('Getting off a mount')).toHaveLength(1);
+});
