@@ -72,10 +72,10 @@ const TEMPLATES: Localized<SummaryTemplates> = {
       (a) => `تدور رؤياك حول ${a.subject}، وفي ذلك عند المعبّرين دلالة على ${a.meaning}.`,
       (a) => `تدور رؤياك حول ${a.subject}، ويرى المعبّرون في ذلك دلالة على ${a.meaning}.`,
     ],
-    second: [(b) => `وفي ${b.subject} دليل على ${b.meaning}.`, (b) => `ويرون في ${b.subject} دليل على ${b.meaning}.`],
+    second: [(b) => `وفي ${b.subject} دليل على ${b.meaning}.`, (b) => `ويرون في ${b.subject} دلالة على ${b.meaning}.`],
     secondAndThird: [
       (b, c) => `وفي ${b.subject} دليل على ${b.meaning}، وفي ${c.subject} علامة على ${c.meaning}.`,
-      (b, c) => `ويرون في ${b.subject} دليل على ${b.meaning}، وفي ${c.subject} علامة على ${c.meaning}.`,
+      (b, c) => `ويرون في ${b.subject} دلالة على ${b.meaning}، وفي ${c.subject} علامة على ${c.meaning}.`,
     ],
   },
 };
