@@ -8,6 +8,7 @@ test('check 7: a dream saved after "I woke up" moves the session to dreamRecorde
   await pressControl('Night Istikhara');
   await enterText('Your matter', 'Moving house');
   await pressControl('Start night istikhara');
+  await advanceTime(400);
   await pressControl('I woke up – record dream');
   await enterText('Your dream', 'I saw a snake near water');
   await pressControl('Interpret');

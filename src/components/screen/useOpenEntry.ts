@@ -3,11 +3,9 @@ import { useNavigation, useRouter } from 'expo-router';
 import type { EntryKind } from '@/core/entry';
 import { routes } from '@/core/routes';
 
-const DETAIL_ROUTE_SUFFIX = '[entryId]/index';
-
 /**
- * Returns a function that shows an entry. It goes back to the entry's screen when that is already in the stack: a second
- * copy would let two edits of one entry overwrite each other.
+ * Returns a function that shows an entry. It goes back to the entry, or to its edit, when that is already in the stack:
+ * a second copy would let two edits of one entry overwrite each other.
  */
 export function useOpenEntry(): (kind: EntryKind, entryId: string) => void {
   const router = useRouter();
@@ -15,9 +13,10 @@ export function useOpenEntry(): (kind: EntryKind, entryId: string) => void {
 
   return (kind, entryId) => {
     const stack = navigation.getState()?.routes ?? [];
-    const index = stack.findIndex(
-      ({ name, params }) => name.endsWith(DETAIL_ROUTE_SUFFIX) && (params as { entryId?: string }).entryId === entryId,
+    const entryIds = stack.map(
+      ({ name, params }) => name.includes('[entryId]') && (params as { entryId: string }).entryId,
     );
+    const index = entryIds.lastIndexOf(entryId);
     if (index === -1) router.push(routes.entry(kind, entryId));
     else if (index < stack.length - 1) router.dismiss(stack.length - 1 - index);
   };

@@ -29,6 +29,7 @@ test('an excerpt never exceeds its limit', () => {
 
 test.each([
   ['keeps every sentence that fits', 'A snake. A key. Some water.', 15, 'A snake. A key.'],
+  ['ends on a vowelled Arabic word', 'رجلًا تقيًا. وفي الماء خير.', 16, 'رجلًا تقيًا.'],
   ['does not end on an abbreviation', 'A snake. Hz. Musa came here.', 20, 'A snake.'],
   ['cuts a first sentence that is too long', 'A snake near water. A key.', 10, 'A snake…'],
 ])('createSentenceExcerpt %s', (_name, text, maxLength, expectedExcerpt) => {

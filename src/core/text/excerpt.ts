@@ -37,5 +37,5 @@ export function createSentenceExcerpt(text: string, maxLength: number): string {
   const excerpt = createExcerpt(text, maxLength);
   if (!excerpt.endsWith(ELLIPSIS)) return excerpt;
   // A full stop counts only after a word of three letters, which leaves out abbreviations such as "Hz.".
-  return /^.*\p{L}{3}\)?\.(?= )/u.exec(takeGraphemes(text, maxLength + 1))?.[0] ?? excerpt;
+  return /^.*(?:\p{L}\p{M}*){3}\)?\.(?= )/u.exec(takeGraphemes(text, maxLength + 1))?.[0] ?? excerpt;
 }

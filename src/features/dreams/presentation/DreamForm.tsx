@@ -12,7 +12,7 @@ import { SwitchRow } from '@/components/ListRow';
 import { Overline } from '@/components/Overline';
 import { Screen } from '@/components/screen/Screen';
 import type { DreamDraft } from '@/core/drafts';
-import type { Dream, NightIstikhara } from '@/core/entry';
+import type { Dream } from '@/core/entry';
 import { routes } from '@/core/routes';
 import { TEXT_LIMITS } from '@/core/text/textLength';
 import { spacing } from '@/theme/layout';
@@ -22,10 +22,10 @@ import { MoodPicker } from './MoodPicker';
 import { RestoredDraftCard } from './RestoredDraftCard';
 import { useDreamForm, type DreamFormOptions } from './useDreamForm';
 
-interface DreamFormProps extends Omit<DreamFormOptions, 'openSessionId'> {
+interface DreamFormProps extends DreamFormOptions {
   title: string;
-  openSession?: NightIstikhara | null;
-  /** Replaces a restored draft with an empty form. An edit has none. */
+
+  /** Replaces an unsaved dream with an empty form. An edit has none. */
   onStartNew?(): void;
 }
 
@@ -33,16 +33,13 @@ function hasChanges(draft: DreamDraft, dream: Dream): boolean {
   return draft.text.trim() !== dream.text || draft.mood !== dream.mood || draft.entryDate !== dream.entryDate;
 }
 
-export function DreamForm({ title, openSession, onStartNew, ...options }: DreamFormProps): ReactElement {
-  const { draftKey, storedDraft, savedDream } = options;
+export function DreamForm({ title, onStartNew, ...options }: DreamFormProps): ReactElement {
+  const { draftKey, savedDream, openSession } = options;
   const { t } = useTranslation();
   const router = useRouter();
 
   const runWrite = useWrite();
-  const { form, draft, today, isValid, updateStartDate, draftWriter } = useDreamForm({
-    ...options,
-    openSessionId: openSession?.id,
-  });
+  const { form, draft, today, isValid, hasEarlierText, updateStartDate, draftWriter } = useDreamForm(options);
 
   async function showResult(): Promise<void> {
     Keyboard.dismiss();
@@ -55,7 +52,7 @@ export function DreamForm({ title, openSession, onStartNew, ...options }: DreamF
       subtitle={t('dreams.input.subtitle')}
       footer={<Button icon="sparkles" label={t('dreams.input.interpret')} disabled={!isValid} onPress={showResult} />}
     >
-      {onStartNew && storedDraft?.text.trim() ? (
+      {onStartNew && hasEarlierText ? (
         <RestoredDraftCard {...draftWriter} draft={draft} isValid={isValid} onStartNew={onStartNew} />
       ) : null}
       <FormTextField

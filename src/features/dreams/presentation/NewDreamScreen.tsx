@@ -16,7 +16,7 @@ export function NewDreamScreen(): ReactElement {
   const { link } = useLocalSearchParams<{ link?: string }>();
   const draftQuery = useStoredDraft<DreamDraft>(DRAFT_KEY);
   const sessionQuery = useOpenSession();
-  const [hasStartedNew, setHasStartedNew] = useState(false);
+  const [resetCount, setResetCount] = useState(0);
   const title = t('dreams.input.title');
 
   return (
@@ -25,13 +25,13 @@ export function NewDreamScreen(): ReactElement {
         <QueryScreen query={sessionQuery} title={title}>
           {(openSession) => (
             <DreamForm
-              key={hasStartedNew ? 'empty' : 'restored'}
+              key={resetCount}
               title={title}
               draftKey={DRAFT_KEY}
-              storedDraft={hasStartedNew ? null : storedDraft}
+              storedDraft={resetCount > 0 ? null : storedDraft}
               openSession={openSession}
               isLinkedByDefault={link === 'session'}
-              onStartNew={() => setHasStartedNew(true)}
+              onStartNew={() => setResetCount(resetCount + 1)}
             />
           )}
         </QueryScreen>

@@ -129,3 +129,13 @@ test('deleting a dream deletes the card images', async () => {
   await pressControl('Delete entry');
   expect(cardSharer.imageUris).toEqual([]);
 });
+
+test('a link to a dream that is being edited goes back to the edit', async () => {
+  await openDream();
+  await pressControl('Edit');
+  await enterText('Your dream', 'Another snake entirely');
+  await pressControl('Interpret');
+  await pressControl('Snake', 'link');
+  await pressControl('11 January 2027');
+  expect(screen.getByLabelText('Your dream')).toHaveDisplayValue('Another snake entirely');
+});

@@ -4,7 +4,7 @@ import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-
 import { useDraftWriter, type DraftWriter } from '@/components/forms/useDraftWriter';
 import type { LocalDate } from '@/core/dates';
 import type { DraftKey, DreamDraft } from '@/core/drafts';
-import type { Dream, Mood } from '@/core/entry';
+import type { Dream, Mood, NightIstikhara } from '@/core/entry';
 import { useToday } from '@/core/hooks/useNow';
 import { useServices } from '@/core/services/ServicesContext';
 
@@ -24,7 +24,7 @@ export interface DreamFormOptions {
   storedDraft: DreamDraft | null;
   savedDream?: Dream;
   /** The open night istikhara to which a new dream can be linked. */
-  openSessionId?: string;
+  openSession?: NightIstikhara | null;
   isLinkedByDefault?: boolean;
 }
 
@@ -35,10 +35,12 @@ interface DreamForm {
   draft: DreamDraft;
   today: LocalDate;
   isValid: boolean;
+  /** True when the text was restored, or has been on screen since an earlier day. */
+  hasEarlierText: boolean;
   updateStartDate(text: string): void;
 }
 
-function getInitialValues({ storedDraft, savedDream, openSessionId }: DreamFormOptions): DreamFormValues {
+function getInitialValues({ storedDraft, savedDream, openSession }: DreamFormOptions): DreamFormValues {
   // A draft with no text holds nothing worth restoring, and its date is stale.
   const source = storedDraft?.text.trim() ? storedDraft : savedDream;
   return {
@@ -46,12 +48,12 @@ function getInitialValues({ storedDraft, savedDream, openSessionId }: DreamFormO
     mood: source?.mood ?? null,
     chosenDate: savedDream ? (source?.entryDate ?? null) : null,
     startDate: source?.entryDate ?? null,
-    isLinked: source?.sessionId && source.sessionId === openSessionId ? true : null,
+    isLinked: source?.sessionId && source.sessionId === openSession?.id ? true : null,
   };
 }
 
 export function useDreamForm(options: DreamFormOptions): DreamForm {
-  const { draftKey, savedDream, openSessionId, isLinkedByDefault = false } = options;
+  const { draftKey, savedDream, openSession, isLinkedByDefault = false } = options;
   const { random } = useServices();
   const today = useToday();
   const [entryId] = useState(() => savedDream?.id ?? random.createUuid());
@@ -60,7 +62,9 @@ export function useDreamForm(options: DreamFormOptions): DreamForm {
   const { isValid } = useFormState({ control });
 
   function toDraft({ text, mood, chosenDate, startDate, isLinked }: DreamFormValues): DreamDraft {
-    const sessionId = (isLinked ?? isLinkedByDefault) ? (openSessionId ?? null) : null;
+    // A dream begun before the session is not its dream, however the form was reached.
+    const predatesSession = !!startDate && !!openSession && startDate < openSession.entryDate;
+    const sessionId = (isLinked ?? (isLinkedByDefault && !predatesSession)) ? (openSession?.id ?? null) : null;
     return { entryId, text, mood, entryDate: chosenDate ?? startDate ?? today, sessionId };
   }
 
@@ -69,6 +73,7 @@ export function useDreamForm(options: DreamFormOptions): DreamForm {
   }
 
   const values = useWatch({ control, compute: (currentValues: DreamFormValues) => currentValues });
+  const hasEarlierText = !!values.startDate && (values.startDate < today || !!options.storedDraft?.text.trim());
   const draftWriter = useDraftWriter(draftKey, form, toDraft);
-  return { draftWriter, form, draft: toDraft(values), today, isValid, updateStartDate };
+  return { draftWriter, form, draft: toDraft(values), today, isValid, hasEarlierText, updateStartDate };
 }

@@ -27,7 +27,7 @@ function EditIstikharaScreen({ kind }: { kind: 'quranIstikhara' | 'nightIstikhar
             journal.saveIstikharaNotes(id, { matter: notes.matter.trim(), outcome: notes.outcome.trim() })
           }
         >
-          {(control) => (
+          {(control, draftHint) => (
             <>
               <FormTextField
                 control={control}
@@ -43,6 +43,7 @@ function EditIstikharaScreen({ kind }: { kind: 'quranIstikhara' | 'nightIstikhar
                 size="page"
                 label={t('journal.istikhara.outcome')}
                 placeholder={t('journal.istikhara.outcomePrompt')}
+                hint={draftHint}
               />
             </>
           )}

@@ -3,7 +3,9 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useWrite } from '@/components/feedback/useWrite';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useDraftWriter } from '@/components/forms/useDraftWriter';
 import { QueryScreen } from '@/components/screen/QueryScreen';
@@ -30,7 +32,7 @@ function NewSessionForm({ initialValues }: { initialValues: SessionDraft }): Rea
   const { control } = form;
   const { isValid } = useFormState({ control });
   const [typedMatter, completedSteps] = useWatch({ control, name: ['matter', 'completedSteps'] });
-  const { finishDraft } = useDraftWriter(DRAFT_KEY, form);
+  const { hasDraftFailed, draftHint, finishDraft, discardDraft } = useDraftWriter(DRAFT_KEY, form);
   const matter = typedMatter.trim();
 
   function startSession(): void {
@@ -52,7 +54,9 @@ function NewSessionForm({ initialValues }: { initialValues: SessionDraft }): Rea
         size="paragraph"
         label={t('journal.istikhara.matter')}
         placeholder={t('night.matterPlaceholder')}
+        hint={draftHint}
       />
+      <DiscardGuard hasChanges={hasDraftFailed} discardChanges={discardDraft} />
     </GuideScreen>
   );
 }
@@ -74,7 +78,11 @@ function OpenSessionGuide({ session }: { session: NightIstikhara }): ReactElemen
       matter={session.matter}
       completedSteps={session.completedSteps}
       onChangeSteps={(steps) => runWrite(() => journal.setCompletedSteps(session.id, steps))}
-      footer={<WakeUpButton />}
+      footer={
+        <DoubleTapGuard>
+          <WakeUpButton />
+        </DoubleTapGuard>
+      }
     >
       <SessionCard session={session} hasWakeUpButton={false} />
     </GuideScreen>

@@ -10,7 +10,13 @@ export function EditNoteScreen(): ReactElement {
   const title = t('notes.editTitle');
   return (
     <EditLoader kind="note" title={title}>
-      {(note, storedDraft: NoteDraft | null) => <NoteForm title={title} storedDraft={storedDraft} savedNote={note} />}
+      {(note, storedDraft: NoteDraft | null) => (
+        <NoteForm
+          title={title} // An emptied draft would hide the saved note.
+          storedDraft={storedDraft?.body.trim() ? storedDraft : null}
+          savedNote={note}
+        />
+      )}
     </EditLoader>
   );
 }

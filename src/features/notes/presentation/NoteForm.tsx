@@ -25,9 +25,9 @@ export function NoteForm({ title, storedDraft, savedNote }: NoteFormProps): Reac
   const { journal, random } = useServices();
   const today = useToday();
   const [id] = useState(() => savedNote?.id ?? random.createUuid());
-  // Set by the first keystroke, so that the date does not move at midnight.
+  // Set while the body has text, so that the date does not move at midnight.
   const [startDate, setStartDate] = useState(
-    savedNote?.entryDate ?? (storedDraft?.title || storedDraft?.body ? storedDraft.entryDate : undefined),
+    savedNote?.entryDate ?? (storedDraft?.body.trim() ? storedDraft.entryDate : undefined),
   );
   const entryDate = startDate ?? today;
   const savedValues = savedNote && { title: savedNote.title, body: savedNote.body };
@@ -50,7 +50,6 @@ export function NoteForm({ title, storedDraft, savedNote }: NoteFormProps): Reac
             limits={TEXT_LIMITS.noteTitle}
             label={t('notes.title')}
             placeholder={t('notes.titlePlaceholder')}
-            onChangeText={() => setStartDate(entryDate)}
           />
           <FormTextField
             control={control}
@@ -60,7 +59,7 @@ export function NoteForm({ title, storedDraft, savedNote }: NoteFormProps): Reac
             label={t('notes.body')}
             placeholder={t('notes.bodyPlaceholder')}
             hint={draftHint}
-            onChangeText={() => setStartDate(entryDate)}
+            onChangeText={(body) => setStartDate(savedNote || body.trim() ? entryDate : undefined)}
           />
         </>
       )}

@@ -88,3 +88,23 @@ test('a restored note keeps the date on which it was begun', async () => {
   await pressControl('Save');
   expect(await journal.listEntries({ isAscending: true, limit: 1 })).toMatchObject([{ entryDate: '2027-01-11' }]);
 });
+
+test('clearing an old draft gives the new note the date of today', async () => {
+  const services = await createTestServices();
+  await services.drafts.saveDraft('new:note', { title: '', body: 'x', entryDate: '2026-12-01' });
+  await renderApp('/notes/new', services);
+  await enterText('Your note', '');
+  await enterText('Your note', 'For a calm morning');
+  await pressControl('Save');
+  expect(await services.journal.listEntries({ isAscending: true, limit: 1 })).toMatchObject([
+    { entryDate: '2027-01-11' },
+  ]);
+});
+
+test('an emptied edit draft does not hide the saved note', async () => {
+  const services = await openEditor();
+  await enterText('Your note', '');
+  await advanceTime(500);
+  await restartApp(services, '/notes/note-1/edit');
+  expect(screen.getByLabelText('Your note')).toHaveDisplayValue('A quiet start');
+});

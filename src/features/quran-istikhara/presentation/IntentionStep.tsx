@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { ListRow } from '@/components/ListRow';
 import { Overline } from '@/components/Overline';
@@ -12,7 +13,7 @@ import { TEXT_LIMITS } from '@/core/text/textLength';
 
 import type { IstikharaFlow } from './useIstikharaFlow';
 
-export function IntentionStep({ control, draftHint }: Pick<IstikharaFlow, 'control' | 'draftHint'>): ReactElement {
+export function IntentionStep({ control, draftWriter }: Pick<IstikharaFlow, 'control' | 'draftWriter'>): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   return (
@@ -31,8 +32,9 @@ export function IntentionStep({ control, draftHint }: Pick<IstikharaFlow, 'contr
         size="paragraph"
         label={t('quran.intention.matter')}
         placeholder={t('quran.intention.matterPlaceholder')}
-        hint={draftHint}
+        hint={draftWriter.draftHint}
       />
+      <DiscardGuard hasChanges={draftWriter.hasDraftFailed} discardChanges={draftWriter.discardDraft} />
       <Card variant="list">
         <ListRow
           icon="library-outline"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { Screen } from '@/components/screen/Screen';
 import { useLocale } from '@/core/hooks/useSettings';
@@ -13,7 +14,6 @@ import { transitions } from '@/theme/motion';
 
 import { getPreviousState, NUMBERED_STEPS } from '../domain/flowState';
 import { CountStep } from './CountStep';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { FlowFooter } from './FlowFooter';
 import { IntentionStep } from './IntentionStep';
 import { OpenPageStep } from './OpenPageStep';
@@ -25,7 +25,7 @@ function StepContent({ flow }: { flow: IstikharaFlow }): ReactElement {
   const { state } = flow;
   switch (state.step) {
     case 'intention':
-      return <IntentionStep control={flow.control} draftHint={flow.draftHint} />;
+      return <IntentionStep control={flow.control} draftWriter={flow.draftWriter} />;
     case 'open':
       return (
         <OpenPageStep

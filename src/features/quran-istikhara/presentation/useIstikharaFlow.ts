@@ -5,10 +5,11 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '@/components/feedback/useWrite';
-import { useDraftWriter } from '@/components/forms/useDraftWriter';
-import { toLocalDate } from '@/core/dates';
+import { useDraftWriter, type DraftWriter } from '@/components/forms/useDraftWriter';
+import { toLocalDate, type LocalDate } from '@/core/dates';
 import { getNewDraftKey } from '@/core/drafts';
 import type { QuranIstikharaResult } from '@/core/entry';
+import { useToday } from '@/core/hooks/useNow';
 import { useLocale } from '@/core/hooks/useSettings';
 import { routes } from '@/core/routes';
 import { useServices } from '@/core/services/ServicesContext';
@@ -26,8 +27,8 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 export interface IstikharaDraft {
   matter: string;
-  /** Kept from step 3 on, because a page drawn at random cannot be drawn again. */
-  openedPage: number | null;
+  /** Kept from step 3 on, because a random draw cannot be repeated. It is restored only on the same day. */
+  opening: { page: number; date: LocalDate } | null;
 }
 
 export interface IstikharaFlow {
@@ -37,7 +38,7 @@ export interface IstikharaFlow {
   /** Trimmed. */
   matter: string;
   isMatterValid: boolean;
-  draftHint: string;
+  draftWriter: DraftWriter;
   pageText: string;
   setPageText(text: string): void;
   isPageValid: boolean;
@@ -58,12 +59,13 @@ export function useIstikharaFlow(storedDraft: IstikharaDraft | null): IstikharaF
   const runWrite = useWrite();
   const form = useForm<IstikharaDraft>({
     mode: 'onChange',
-    defaultValues: storedDraft ?? { matter: '', openedPage: null },
+    defaultValues: storedDraft ?? { matter: '', opening: null },
   });
-  const { draftHint, finishDraft, discardDraft } = useDraftWriter(DRAFT_KEY, form);
+  const draftWriter = useDraftWriter(DRAFT_KEY, form);
   const matter = useWatch({ control: form.control, name: 'matter' }).trim();
   const [entryId] = useState(() => random.createUuid());
-  const restoredPage = storedDraft?.openedPage;
+  const today = useToday();
+  const restoredPage = storedDraft?.opening?.date === today ? storedDraft.opening.page : undefined;
   const [state, setFlowState] = useState<FlowState>(() =>
     restoredPage ? { step: 'count', result: getIstikharaResult(restoredPage) } : { step: 'intention' },
   );
@@ -71,7 +73,7 @@ export function useIstikharaFlow(storedDraft: IstikharaDraft | null): IstikharaF
   const enteredPage = parsePageNumber(pageText);
 
   function setState(nextState: FlowState): void {
-    form.setValue('openedPage', 'result' in nextState ? nextState.result.openedPage : null);
+    form.setValue('opening', 'result' in nextState ? { page: nextState.result.openedPage, date: today } : null);
     setFlowState(nextState);
   }
 
@@ -98,14 +100,14 @@ export function useIstikharaFlow(storedDraft: IstikharaDraft | null): IstikharaF
 
   async function saveResult(result: QuranIstikharaResult): Promise<void> {
     const istikhara = { id: entryId, entryDate: toLocalDate(clock.getNow()), matter, result };
-    const hasSucceeded = await runWrite(() => finishDraft(() => journal.saveQuranIstikhara(istikhara)), {
+    const hasSucceeded = await runWrite(() => draftWriter.finishDraft(() => journal.saveQuranIstikhara(istikhara)), {
       successMessage: t('common.saved'),
     });
     if (hasSucceeded) router.replace(routes.entry('quranIstikhara', entryId));
   }
 
   async function discardResult(): Promise<void> {
-    await discardDraft();
+    await draftWriter.discardDraft();
     router.dismissTo(routes.home);
   }
 
@@ -115,7 +117,7 @@ export function useIstikharaFlow(storedDraft: IstikharaDraft | null): IstikharaF
     control: form.control,
     matter,
     isMatterValid: findLengthError(matter, TEXT_LIMITS.matter) === undefined,
-    draftHint,
+    draftWriter,
     pageText,
     setPageText,
     isPageValid: enteredPage !== undefined,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
-/** Ignores touches just after it mounts, so that a double tap on one step's button does not press the next step's. */
+/** Ignores touches just after it mounts, so that a double tap on one button does not press the one that replaces it. */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
   const [isActive, setIsActive] = useState(true);
   useEffect(() => {
