@@ -8,6 +8,7 @@ import type { KeywordMatch, Lemma, Pattern, Token } from './token';
 interface CompiledCondition {
   previous: Set<string>;
   next: Set<string>;
+  afterNext: Set<string>;
   nearby: Pattern[];
 }
 
@@ -31,6 +32,7 @@ export function compileHomographRules(rules: LanguageRules, compiler: PatternCom
     condition && {
       previous: compileWords(condition.previous),
       next: compileWords(condition.next),
+      afterNext: compileWords(condition.afterNext),
       nearby: compileLemmas(condition.nearby),
     };
 
@@ -48,10 +50,13 @@ export function compileHomographRules(rules: LanguageRules, compiler: PatternCom
   return index;
 }
 
-function meetsCondition(tokens: Token[], index: number, { previous, next, nearby }: CompiledCondition): boolean {
+function meetsCondition(tokens: Token[], index: number, condition: CompiledCondition): boolean {
+  const { previous, next, afterNext, nearby } = condition;
+  const nextToken = getAdjacentToken(tokens, index, 1);
   return (
     previous.has(getAdjacentToken(tokens, index, -1)?.folded ?? '') ||
-    next.has(getAdjacentToken(tokens, index, 1)?.folded ?? '') ||
+    next.has(nextToken?.folded ?? '') ||
+    afterNext.has((nextToken && getAdjacentToken(tokens, index + 1, 1))?.folded ?? '') ||
     hasNearbyPattern(tokens, { first: index, last: index }, nearby)
   );
 }

@@ -1,4 +1,5 @@
 import type { GrammaticalCase } from '../cue';
+import type { MarkerRules } from './markers';
 
 /** The members of these classes are function words as well. */
 export const FUNCTION_WORD_CLASSES = [
@@ -33,8 +34,10 @@ export const WORD_CLASSES = [
   'pastTimeMarkers',
   'personalNames',
   'phraseFillers',
+  'presentTenseWords',
   'separableParticles',
   'sightVerbs',
+  'speechVerbs',
   'verbSignals',
 ] as const;
 
@@ -47,6 +50,7 @@ export type WordList = string[];
 export interface NeighborCondition {
   previous?: WordList;
   next?: WordList;
+  afterNext?: WordList;
   /** Lemmas, written like the context words of a keyword. */
   nearby?: WordList;
 }
@@ -75,6 +79,7 @@ export interface LanguageRules {
   irregularVerbs?: string[];
   /** Turkic loanwords whose suffixes have front vowels after a back vowel. */
   frontHarmonyNouns?: WordList;
+  markers: MarkerRules;
   homographs: HomographRule[];
 }
 

@@ -5,6 +5,7 @@ import type { DreamSymbol } from '../dreamSymbol';
 import type { Analyzer, Grammar } from './grammar';
 import { compileHomographRules, type HomographIndex } from './homographs';
 import { expandWordList, type LanguageRules, type WordList } from './languageRules';
+import { compileMarkers, type MarkerIndex } from './markers';
 import { PatternCompiler } from './PatternCompiler';
 import type { Keyword, Lemma } from './token';
 import { compileWordTables, type WordTables } from './wordTables';
@@ -25,6 +26,7 @@ export interface Lexicon extends WordTables {
   grammar: Grammar;
   analyzeWord: Analyzer;
   homographs: HomographIndex;
+  markers: MarkerIndex;
   personalNames: Set<Lemma>;
   partnerNouns: Set<Lemma>;
   deadPersonSymbol: DreamSymbol | undefined;
@@ -68,6 +70,7 @@ export function buildLexicon({ locale, grammar, rules, symbols, cues }: LexiconS
     grammar,
     analyzeWord: grammar.createAnalyzer(compiler.getLemmas(), rules),
     homographs,
+    markers: compileMarkers(rules.markers, grammar),
     personalNames,
     partnerNouns,
     deadPersonSymbol: symbols.find((symbol) => symbol.id === DEAD_PERSON_SYMBOL_ID),

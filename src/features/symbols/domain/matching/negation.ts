@@ -65,15 +65,6 @@ export function isOnlyIntended(scope: NegationScope, match: KeywordMatch): boole
   return match.reading.verbForm !== 'participle' || classes.has('fearWords');
 }
 
-/** Whether a thing only describes the manner of an action: "ash fell like snow", but not "it looked like a snake". */
-export function isOnlyCompared({ tokens }: NegationScope, { first }: KeywordMatch): boolean {
-  const index = tokens[first - 1]?.classes.has('determiners') ? first - 2 : first - 1;
-  if (!tokens[index]?.classes.has('comparisonWords')) return false;
-  const verb = getAdjacentToken(tokens, index, -1);
-  if (!verb || verb.classes.has('linkingWords')) return false;
-  return verb.bestReading?.lemma.keywords.some(({ isVerb, symbol }) => isVerb && symbol) ?? false;
-}
-
 /** Whether the token at `index` follows an Arabic preposition of place: "لم يكن في البئر ماء". */
 function isInLocativePhrase({ tokens, lexicon }: NegationScope, index: number): boolean {
   const isLocative = (token: Token | undefined): boolean =>

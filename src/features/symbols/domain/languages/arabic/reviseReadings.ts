@@ -1,6 +1,5 @@
 import type { SymbolCategory } from '../../dreamSymbol';
 import type { AnalyzedWord, Reading, Token } from '../../matching/token';
-import { findRemarkReadings } from './wakingRemarks';
 import { createWordSet } from './wordSet';
 
 /** Dialect forms of "white" that are spelled like "eggs". */
@@ -9,7 +8,7 @@ const COLORED_CATEGORIES: SymbolCategory[] = ['animals', 'body', 'clothing', 'ob
 const NAMING_WORDS = createWordSet('اسمه اسمها اسمي اسمو يدعى تدعى سميته سميتها');
 /** على is missing because it is spelled like علي, "on me", after which a verb can follow. */
 const NOUN_SIGNALS = createWordSet('في من عن مع');
-const FEELING_VERBS = createWordSet('حسيت أحس بحس أحسست شعرت أشعر حاسس حاسة');
+const FEELING_VERBS = createWordSet('حسيت أحس بحس أحسست شعرت أشعر حاسس حاسة ماحستش محستش ماحسيت ماحسيتش');
 const FIRST_PERSON_SIGNALS = createWordSet('أنا أني أنني بأني بأنني كأني كأنني كنت جنت راني');
 /** Makes a first-person verb win over a noun that needs a proclitic: بولد after أني is "I give birth". */
 const FIRST_PERSON_BONUS = 0.5;
@@ -28,8 +27,6 @@ function hasCategory(reading: Reading | undefined, categories: SymbolCategory[])
 /** Returns the readings of `word` that are possible after `previous`. */
 export function reviseReadings(word: AnalyzedWord, previous: Token | undefined): Reading[] {
   const { readings, folded } = word;
-  const remarkReadings = findRemarkReadings(word, previous);
-  if (remarkReadings) return remarkReadings;
   if (!previous || readings.length === 0) return readings;
 
   if (NAMING_WORDS.has(previous.folded)) return [];

@@ -10,6 +10,7 @@ import {
 } from '../../matching/nounPhrases';
 import type { CueMatch, Keyword, Mention, ParsedText, Reading, Token } from '../../matching/token';
 import { reviseReadings } from './reviseReadings';
+import { createWordSet } from './wordSet';
 
 interface FollowingNoun {
   mention: Mention;
@@ -17,6 +18,8 @@ interface FollowingNoun {
 }
 
 const MAX_FOLLOWING_NOUN_COUNT = 3;
+const FIND_CUE_ID = 'find';
+const FIRST_PERSON_AUXILIARIES = createWordSet('كنت كنا جنت صرت');
 
 function isTransparent({ classes, isModifier }: Token): boolean {
   return isModifier || classes.has('adverbs') || classes.has('auxiliaries') || classes.has('determiners');
@@ -107,13 +110,33 @@ function findAnimalSubject(text: ParsedText, { first, reading }: CueMatch): Ment
   return noun?.symbol.category === 'animals' ? [noun] : [];
 }
 
+/** Whether the participle `verb` describes someone other than the dreamer: "أبي جاء لابس ثوب". */
+function isParticipleOfOther({ tokens, nounMentions }: ParsedText, { keyword, first }: CueMatch): boolean {
+  if (keyword.isVerb) return false;
+  for (let index = first - 1; index >= first - MAX_TOKEN_DISTANCE; index -= 1) {
+    const token = tokens[index];
+    if (!token || token.classes.has('dreamerPronouns') || FIRST_PERSON_AUXILIARIES.has(token.folded)) return false;
+    if (token.classes.has('pronouns') || nounMentions[index]?.symbol.category === 'people') return true;
+  }
+  return false;
+}
+
+/** Whether `object` of "to find" is the subject of a predicate: "لقيت الباب مكسور" reports a state, not a find. */
+function isFoundInState({ tokens }: ParsedText, { cue }: CueMatch, object: Mention): boolean {
+  const next = getAdjacentToken(tokens, object.last, 1);
+  if (cue.id !== FIND_CUE_ID || !object.reading.isDefinite || !next) return false;
+  if (next.classes.has('negators')) return true;
+  const reading = next.bestReading;
+  return !!reading && !reading.hasConjunction && (reading.lemma.isVerb || (next.isModifier && !reading.isDefinite));
+}
+
 function findArguments(text: ParsedText, verb: CueMatch, prepositions: PrepositionCases): VerbArguments {
   const { cue, reading } = verb;
   const followingNouns = listFollowingNouns(text, verb, prepositions);
   const directNouns = followingNouns.filter(({ cases }) => cases.includes('accusative')).map(({ mention }) => mention);
   const adjacentNoun = findPrecedingNoun(text, verb);
   const precedingNoun = adjacentNoun && findHeadNoun(text, adjacentNoun, prepositions);
-  const isAgentDreamer = isDreamerAgent(verb, precedingNoun, directNouns);
+  const isAgentDreamer = isDreamerAgent(verb, precedingNoun, directNouns) && !isParticipleOfOther(text, verb);
   const subject = reading.person === 'first' ? undefined : (precedingNoun ?? findFollowingSubject(verb, directNouns));
   const findOmitted = (): Mention[] => findAntecedent(text, verb.first, cue, prepositions);
 
@@ -131,7 +154,8 @@ function findArguments(text: ParsedText, verb: CueMatch, prepositions: Prepositi
 
   const objects = followingNouns
     .filter(({ mention, cases }) => (isAgentDreamer || mention !== subject) && acceptsObjectCase(cue, cases))
-    .map(({ mention }) => mention);
+    .map(({ mention }) => mention)
+    .filter((mention) => !isFoundInState(text, verb, mention));
   const hasPronounObject = reading.objectSuffix === 'other' || next?.classes.has('personPronouns');
   if (objects.length > 0 || !hasPronounObject) return { isAgentDreamer, agents, objects };
   return { isAgentDreamer, agents, objects: precedingNoun && isAgentDreamer ? [precedingNoun] : findOmitted() };
