@@ -15,6 +15,7 @@ it.each<MatchCase>([
   ['en', 'My sister moved abroad. I dreamt she had a wolf', 'wolf sister'],
   ['en', 'I watched a shark film before bed. There was a wolf', 'wolf'],
   ['tr', 'nişanlıyım bir kızım var rüyamda kurt gördüm', 'wolf'],
+  ['tr', 'selam borcum çok rüyamda gölde kurt gördüm', 'wolf lake'],
   ['az', 'subayam bacım həkimdir yuxuda canavar gördüm', 'wolf'],
   ['ar', 'انا مطلقة وعندي بنت حلمت بذئب', 'wolf'],
 ])('leaves out a preamble: %s %s', expectMatches);
@@ -38,6 +39,7 @@ it.each<MatchCase>([
   ['en', 'there was a wolf does it mean money', 'wolf'],
   ['en', 'There was a wolf. Money, perhaps?', 'wolf'],
   ['en', 'A wolf stood by a lake near a tree. My boss is difficult', 'wolf lake tree'],
+  ['en', 'a wolf stood by a lake near a tree probably my exams', 'wolf lake tree'],
   ['tr', 'kurt gördüm uyanınca kedim yanımdaydı', 'wolf'],
   ['tr', 'kurt gördüm gerçekte köpeğim var', 'wolf'],
   ['tr', 'kurt gördüm para mı demek', 'wolf'],
@@ -61,6 +63,7 @@ it.each<MatchCase>([
   ['ar', 'ثم ذهب أخي إلى بيت الله', 'kaaba brother'],
   ['ar', 'رأيت ذئبا وذهب محمد إلى السوق', 'wolf market'],
   ['ar', 'لبست فستانا فذهب عني', 'dress'],
+  ['ar', 'لبس ثوبه وذهب', 'clothes'],
   ['ar', 'رأيت ذهب أمي', 'gold mother'],
   ['ar', 'قصصت الورقة وشعر أخي بالتعب', 'brother paper tiredness'],
   ['ar', 'شفت ثعبان وقتله اخوي', 'snake brother'],

@@ -4,7 +4,7 @@ import { countMentions, findSentenceStart, isQuoted, type RemarkScope } from './
 import type { Token } from './token';
 
 const FINAL_QUESTION_PATTERN = /^[\s!.]*[?؟]/;
-/** A change of tense starts an afterword only after this many mentions, and this close to the end in tokens. */
+/** An afterword starts only after this many mentions, and this close to the end in tokens. */
 const MIN_DREAM_MENTION_COUNT = 3;
 const MAX_AFTERWORD_LENGTH = 20;
 /** In an unpunctuated text, the number of tokens before the verb that are taken for its subject. */
@@ -34,6 +34,23 @@ function isPresentTense(
   return canBePredicate && (presentEnding?.test(folded) ?? false);
 }
 
+/** Returns the rest of the text from the sentence of token `index`, or else from `fallbackStart`, if the dream is over. */
+function toAfterword(
+  scope: RemarkScope,
+  dreamStart: number,
+  index: number,
+  fallbackStart: number,
+): TokenRange | undefined {
+  const { tokens } = scope;
+  if (index < 0 || tokens.length - index > MAX_AFTERWORD_LENGTH) return undefined;
+  const first = findSentenceStart(tokens, index, MAX_TOKEN_DISTANCE / 2) ?? fallbackStart;
+  const isAfterword =
+    first - dreamStart >= (tokens.length - first) / 2 &&
+    countMentions(scope, dreamStart, first) >= MIN_DREAM_MENTION_COUNT &&
+    !isNarratedFrom(scope, first - 2);
+  return isAfterword ? { first, last: tokens.length - 1 } : undefined;
+}
+
 /** Returns the end of a dream told in the past, from its first present tense: "…and it bit me. My sister says…". */
 export function findPresentAfterword(
   scope: RemarkScope,
@@ -44,11 +61,12 @@ export function findPresentAfterword(
   const verbIndex = tokens.findIndex(
     (token, tokenIndex) => tokenIndex >= dreamStart && isPresentTense(token, index) && !isQuoted(tokens, tokenIndex),
   );
-  if (verbIndex < 0 || tokens.length - verbIndex > MAX_AFTERWORD_LENGTH) return undefined;
-  const first = findSentenceStart(tokens, verbIndex, MAX_TOKEN_DISTANCE / 2) ?? verbIndex - SUBJECT_LENGTH;
-  const isAfterword =
-    first - dreamStart >= (tokens.length - first) / 2 &&
-    countMentions(scope, dreamStart, first) >= MIN_DREAM_MENTION_COUNT &&
-    !isNarratedFrom(scope, first - 2);
-  return isAfterword ? { first, last: tokens.length - 1 } : undefined;
+  return toAfterword(scope, dreamStart, verbIndex, verbIndex - SUBJECT_LENGTH);
+}
+
+/** Returns the afterwords that start at a marker which means waking life only near the end: "…probably my exams". */
+export function listClosingAfterwords(scope: RemarkScope, dreamStart: number): TokenRange[] {
+  return scope.markers
+    .filter(({ kind, first }) => kind === 'closing' && !isQuoted(scope.tokens, first))
+    .flatMap(({ first }) => toAfterword(scope, dreamStart, first, first) ?? []);
 }

@@ -25,6 +25,7 @@ export const WORD_CLASSES = [
   'contrastNegators',
   'deceasedMarkers',
   'fearWords',
+  'greetings',
   'intentWords',
   'linkingWords',
   'negationFillers',

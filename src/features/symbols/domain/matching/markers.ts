@@ -12,6 +12,7 @@ export const MARKER_KINDS = [
   'waking',
   'realLife',
   'questions',
+  'closing',
   'similes',
   'exceptions',
 ] as const;

@@ -1,4 +1,4 @@
-import { findFinalQuestion, findPresentAfterword } from './afterwords';
+import { findFinalQuestion, findPresentAfterword, listClosingAfterwords } from './afterwords';
 import type { Lexicon } from './lexicon';
 import type { Marker, MarkerKind } from './markers';
 import { getAdjacentToken, getClauseRange, type TokenRange } from './neighbors';
@@ -40,7 +40,8 @@ function findOpener(scope: RemarkScope): Marker | undefined {
     return countBefore <= countAfter + PREAMBLE_TOLERANCE ? opener : undefined;
   }
   const startsClause = tokens[opener.first]?.boundary !== 'none';
-  return startsClause && countBefore < countAfter ? opener : undefined;
+  const hasGreeting = Boolean(tokens[0]?.classes.has('greetings'));
+  return (startsClause || hasGreeting) && countBefore < countAfter ? opener : undefined;
 }
 
 /** Returns the index after the last token of the remark that `markers[markerIndex]` starts. */
@@ -133,6 +134,7 @@ export function removeWakingRemarks<Cue extends TokenRange>(
   const isRemark = new Array<boolean>(tokens.length).fill(false).fill(true, 0, dreamStart);
   const remarks = [
     ...listMarkedRemarks(scope, dreamStart),
+    ...listClosingAfterwords(scope, dreamStart),
     findFinalQuestion(scope, text, dreamStart),
     findPresentAfterword(scope, dreamStart, lexicon.markers),
   ];
