@@ -79,3 +79,26 @@ it.each<MatchCase>([
   ['az', 'liftə mindim', 'elevator'],
   ['az', 'saatın əqrəbləri dayandı', 'clock'],
 ])('leaves out another sense: %s %s', expectMatches);
+
+it.each<MatchCase>([
+  ['en', 'I was in a forest. I dreamt that a wolf came', 'wolf forest'],
+  ['en', 'I was at a funeral yesterday. I dreamt that a wolf came', 'wolf'],
+])('keeps an undated scene before the opener: %s %s', expectMatches);
+
+it.each<MatchCase>([
+  ['en', 'A wolf came. I woke up my sister and we left for the lake', 'wolf sister lake'],
+  ['en', 'a wolf came i woke up my sister was on the sofa', 'wolf'],
+])('distinguishes waking someone from waking up: %s %s', expectMatches);
+
+it.each<MatchCase>([
+  ['en', 'It was a few feet away and shoulder high', ''],
+  ['en', 'It was olive green', 'green'],
+  ['en', 'We met at the burger joint', ''],
+  ['en', 'I had to book a ticket', ''],
+  ['en', 'The candle went out', 'candle'],
+])('leaves out a measure, a shade, a compound modifier and another verb sense: %s %s', expectMatches);
+
+it.each<MatchCase>([
+  ['en', 'We stood shoulder to shoulder', ''],
+  ['en', 'My blood ran cold', ''],
+])('ignores an idiom with a word that can be a verb: %s %s', expectMatches);

@@ -13,7 +13,8 @@ export interface KeywordCandidates {
 function fitsPhrase(reading: Reading, position: number, keyword: Keyword, grammar: Grammar): boolean {
   const isIdiom = !keyword.symbol && !keyword.cue && !keyword.isVerb;
   const isFinalPlural = position === keyword.pattern.length - 1 && reading.isPlural && !reading.isDefinite;
-  return Boolean(!isIdiom || reading.cost < 1 || isFinalPlural) && grammar.fitsPhrase(reading, position, keyword);
+  const isUninflected = reading.cost - (reading.preferenceCost ?? 0) < 1;
+  return Boolean(!isIdiom || isUninflected || isFinalPlural) && grammar.fitsPhrase(reading, position, keyword);
 }
 
 function findPhraseReading(token: Token, keyword: Keyword, position: number, grammar: Grammar): Reading | undefined {

@@ -40,6 +40,7 @@ export const WORD_CLASSES = [
   'sightVerbs',
   'speechVerbs',
   'verbSignals',
+  'wakingContextWords',
 ] as const;
 
 export type WordClass = (typeof WORD_CLASSES)[number];

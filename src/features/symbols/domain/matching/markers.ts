@@ -9,6 +9,7 @@ export const MARKER_KINDS = [
   'frames',
   'sleep',
   'narration',
+  'scenes',
   'waking',
   'realLife',
   'questions',

@@ -17,6 +17,16 @@ function getOrigin({ lexicon }: NegationScope, match: KeywordMatch): [origin: nu
   return lexicon.grammar.isHeadFinal ? [match.last, 1] : [match.first, -1];
 }
 
+/** Whether the subject at `subjectIndex` follows a negator and "of": "none of them", "not one of the big dogs". */
+function hasNegativeQuantifier(scope: NegationScope, subjectIndex: number): boolean {
+  const { tokens, lexicon } = scope;
+  if (subjectIndex === NOT_FOUND || lexicon.grammar.adjectivePosition !== 'beforeNoun') return false;
+  const isDeterminer = ({ classes }: Token): boolean => classes.has('determiners') || classes.has('numbers');
+  const index = skipTokens(tokens, subjectIndex, -1, (token) => isDeterminer(token) || token.isModifier);
+  if (!lexicon.prepositions.get(tokens[index]?.folded ?? '')?.includes('genitive')) return false;
+  return isNegator(scope, skipTokens(tokens, index, -1, isDeterminer));
+}
+
 /** Whether a verb or an adjective is negated by its own suffix or by a negator: "ısırmadı", "did not bite". */
 export function isPredicateNegated(scope: NegationScope, match: KeywordMatch): boolean {
   if (match.reading.isNegated) return true;
@@ -29,7 +39,7 @@ export function isPredicateNegated(scope: NegationScope, match: KeywordMatch): b
     if (classes.has('negators')) return false;
     return classes.has('auxiliaries') || classes.has('adverbs') || (skipsSubject && Boolean(bestReading?.isDefinite));
   });
-  return isNegator(scope, index);
+  return isNegator(scope, index) || (step === -1 && match.keyword.isVerb && hasNegativeQuantifier(scope, index));
 }
 
 /** Returns the classes of the word that governs `match`, such as "tried" in "tried to bite me". */

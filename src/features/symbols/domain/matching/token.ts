@@ -54,6 +54,8 @@ export interface Reading extends Inflection {
   isRuledOut?: boolean;
   /** 0 for the dictionary form, about 1 for each affix letter. The reading with the lowest cost is preferred. */
   cost: number;
+  /** The part of `cost` that is not for affixes: the previous word suggests another part of speech. */
+  preferenceCost?: number;
 }
 
 export interface Word {

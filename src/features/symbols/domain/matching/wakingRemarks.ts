@@ -1,4 +1,5 @@
 import { findFinalQuestion, findPresentAfterword, listClosingAfterwords } from './afterwords';
+import type { WordClass } from './languageRules';
 import type { Lexicon } from './lexicon';
 import type { Marker, MarkerKind } from './markers';
 import { getAdjacentToken, getClauseRange, type TokenRange } from './neighbors';
@@ -11,6 +12,10 @@ const TERMINATORS: Partial<Record<MarkerKind, MarkerKind[]>> = {
   questions: ['openers', 'frames', 'sleep', 'narration'],
   realLife: ['openers', 'frames', 'sleep', 'narration', 'waking'],
 };
+/** A word of these classes makes the text before an opener a preamble, even if it starts with a scene. */
+const WAKING_WORD_CLASSES: WordClass[] = ['pastTimeMarkers', 'presentTenseWords', 'wakingContextWords'];
+/** In tokens, from the start of its sentence to an opener that follows a scene: "And I dreamt". */
+const MAX_OPENER_OFFSET = 2;
 /** A preamble can have this many more mentions than the dream that follows an opener. */
 const PREAMBLE_TOLERANCE = 2;
 /** A real-life remark with more mentions or tokens is an aside in an unpunctuated dream, and ends with its clause. */
@@ -21,11 +26,22 @@ const MAX_PRONOUN_DISTANCE = 3;
 /** A real-life marker this many tokens into a sentence applies to all of it: "I'm broke in real life". */
 const MAX_LEAD_LENGTH = 5;
 
+/** Whether the text before `opener` is undated past-tense narration: "I was on a ship. I dreamt that it sank". */
+function startsWithScene({ tokens, markers }: RemarkScope, opener: Marker): boolean {
+  if (markers[0]?.kind !== 'scenes' || markers[0].first > 0) return false;
+  if (findSentenceStart(tokens, opener.first, MAX_OPENER_OFFSET) === undefined) return false;
+  const hasRemark = markers.some(({ kind, first }) => first < opener.first && (kind === 'sleep' || TERMINATORS[kind]));
+  const hasWakingWord = tokens
+    .slice(0, opener.first)
+    .some(({ classes }) => WAKING_WORD_CLASSES.some((wordClass) => classes.has(wordClass)));
+  return !hasRemark && !hasWakingWord;
+}
+
 /** Returns the marker that separates a preamble from the dream, unless it only interrupts or closes the telling. */
 function findOpener(scope: RemarkScope): Marker | undefined {
   const { tokens, markers } = scope;
   const opener = markers.find(({ kind }) => kind === 'openers' || kind === 'frames');
-  if (!opener) return undefined;
+  if (!opener || startsWithScene(scope, opener)) return undefined;
   const preceding = markers.filter(({ last }) => last < opener.first);
   const previous = preceding.at(-1);
   if (previous?.kind === 'narration' && opener.first - previous.last <= 2) return undefined;

@@ -39,6 +39,10 @@ const { describeMatches } = createMatcher('ar', {
   egg: { keywords: ['بيضة'], category: 'food' },
   market: { keywords: ['سوق'] },
   cousin: { keywords: ['ابن عم'], category: 'people' },
+  shepherd: { keywords: ['راعي'], category: 'people' },
+  head: { keywords: ['رأس'], category: 'body' },
+  wind: { keywords: ['ريح'] },
+  honey: { keywords: ['عسل'], category: 'food' },
   bed: { keywords: ['فراش'] },
   flying: { verbKeywords: ['طار/يطير'], category: 'actions' },
   crying: { verbKeywords: ['بكى/يبكي'], category: 'actions' },
@@ -174,3 +178,13 @@ it.each([
   ['الثعبان لدغ أمي', ['snake', 'mother']],
   ['رأيت عصفورا هناك ثم طار', ['bird']],
 ])('finds the subject and the object of a verb: %s', expectMatches);
+
+it.each([
+  ['جاء راعي السيارة', ['car']],
+  ['جاء الراعي ومعه قطيع', ['shepherd']],
+  ['وقفت عند رأس الطريق', ['road']],
+  ['شميت ريحه خبز', ['bread']],
+  ['قطه لونها عسلي', ['cat']],
+  ['لم أشعر بأي ألم', []],
+  ['حلمت بقطة وقمت وانا ابكي', ['cat']],
+])('excludes a dialect, figurative or negated sense: %s', expectMatches);

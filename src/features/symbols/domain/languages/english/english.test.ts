@@ -205,3 +205,9 @@ it.each([
   ['I flew like a bird', ['flying']],
   ['It looked like a snake', ['snake']],
 ])('leaves out a thing to which an action is only compared: %s', expectMatches);
+
+it.each([
+  ['I saw dogs but none of them bit me', ['dog']],
+  ['Not one of the dogs bit me', ['dog']],
+  ['One of the dogs bit me', ['dog+bite']],
+])('negates the verb of a subject with a negative quantifier: %s', expectMatches);

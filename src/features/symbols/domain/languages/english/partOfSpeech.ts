@@ -36,6 +36,8 @@ export function reviseReadings(word: AnalyzedWord, previous: Token | undefined):
   const prefersVerb = readings.some((reading) => reading.lemma.isVerb && isLikelyVerb(reading, previous));
   if (!prefersVerb) return readings;
   return readings.map((reading) =>
-    reading.lemma.isVerb ? reading : { ...reading, cost: reading.cost + PREFERENCE_COST },
+    reading.lemma.isVerb
+      ? reading
+      : { ...reading, cost: reading.cost + PREFERENCE_COST, preferenceCost: PREFERENCE_COST },
   );
 }

@@ -103,3 +103,9 @@ it.each([
   ['Rəhmətlik atam gəlmişdi', ['dead-person', 'father']],
   ['Ölmüş qardaşım gəldi', ['dead-person', 'brother']],
 ])('reads a late relative as two symbols: %s', expectMatches);
+
+it.each([
+  ['Çörək əvəzinə daş vardı', ['stone']],
+  ['İlan gəldi, səhər durub açarı axtardım', ['snake']],
+  ['İti bıçaq vardı', []],
+])('omits a replaced noun, a remark after waking and an adjective homograph: %s', expectMatches);

@@ -206,3 +206,8 @@ it.each([
   ['Bir kuş geldi, sonra uçtu', ['bird+fly']],
   ['Deniz büyük uçmaya çalışıyorum', ['sea', 'flying']],
 ])('finds an omitted subject: %s', expectMatches);
+
+it.each([
+  ['Ekmek yerine yılan vardı', ['snake']],
+  ['Kedi bir yılan şeklinde kıvrıldı', ['cat']],
+])('omits a noun that is replaced or only gives a shape: %s', expectMatches);
