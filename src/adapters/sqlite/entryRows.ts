@@ -1,4 +1,4 @@
-import type { JournalEntry, Mood, NightStep, SessionState, Verdict } from '@/core/entry';
+import type { IstikharaNotes, JournalEntry, Mood, NightStep, QuranIstikharaResult, SessionState } from '@/core/entry';
 import type { SymbolMatch } from '@/core/interpretation';
 import type { Locale } from '@/core/locale';
 
@@ -45,24 +45,14 @@ interface DreamColumns {
   matches: string;
 }
 
-interface QuranIstikharaColumns {
+interface QuranIstikharaColumns extends IstikharaNotes, QuranIstikharaResult {
   type: 'istikhara';
   kind: 'quran';
-  matter: string;
-  outcome: string;
-  openedPage: number;
-  page: number;
-  allahCount: number;
-  lineNumber: number;
-  letter: string;
-  verdict: Verdict;
 }
 
-interface NightIstikharaColumns {
+interface NightIstikharaColumns extends IstikharaNotes {
   type: 'istikhara';
   kind: 'night';
-  matter: string;
-  outcome: string;
   state: SessionState;
   /** JSON. */
   completedSteps: string;
